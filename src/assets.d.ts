@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** A Metro asset id. */
+  const assetId: number;
+  export = assetId;
+}

@@ -1,0 +1,2 @@
+export { ServicesContext, useServices } from './services-context';
+export type { AppServices, CsvFile, FileSharing, PickedFile, WidgetSnapshot } from './types';
