@@ -1,0 +1,106 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { logError } from '@core/logging';
+import { useThemeColors } from '@core/theme';
+
+import { Text } from './text';
+
+export interface SheetHandle {
+  present(): void;
+  /** Await this before navigating: on iOS, an unmounted sheet stays and blocks touches. */
+  dismiss(): Promise<void>;
+}
+
+interface SheetProps {
+  ref: Ref<SheetHandle>;
+  title: string;
+  headerAction?: ReactNode;
+  /** Stays visible below the content, which scrolls on small screens. */
+  footer?: ReactNode;
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+/** A native bottom sheet sized to its content, which is mounted only while it is presented. */
+export function Sheet({
+  ref,
+  title,
+  headerAction,
+  footer,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactElement {
+  const colors = useThemeColors();
+  const nativeSheetRef = useRef<TrueSheet>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present(): void {
+      Keyboard.dismiss();
+      setIsPresented(true);
+    },
+    async dismiss(): Promise<void> {
+      if (isPresented) {
+        await nativeSheetRef.current?.dismiss();
+      }
+      setIsPresented(false);
+    },
+  }));
+
+  // Presents after the content has mounted, so the `auto` detent measures its final height.
+  useEffect(() => {
+    if (isPresented) {
+      nativeSheetRef.current?.present().catch((error: unknown) => {
+        logError('TrueSheet.present failed', error);
+        setIsPresented(false);
+      });
+    }
+  }, [isPresented]);
+
+  return (
+    <TrueSheet
+      ref={nativeSheetRef}
+      detents={['auto']}
+      cornerRadius={28}
+      backgroundColor={colors.card}
+      backgroundStyle={{ backgroundColor: colors.card }}
+      grabberOptions={{ color: colors.border, topMargin: 8, adaptive: false }}
+      accessibilityOptions={{ paneTitle: title }}
+      dismissible={isDismissible}
+      scrollableRef={scrollViewRef}
+      onDidDismiss={() => setIsPresented(false)}
+      footer={
+        isPresented && footer ? <View className="bg-card px-4 pb-4 pt-2">{footer}</View> : undefined
+      }
+    >
+      {isPresented && (
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="px-4 pb-2 pt-5">
+            <View className="mb-1 min-h-11 flex-row items-center justify-between gap-3">
+              <Text variant="heading" role="heading" className="shrink">
+                {title}
+              </Text>
+              {headerAction}
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      )}
+    </TrueSheet>
+  );
+}

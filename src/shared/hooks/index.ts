@@ -1,0 +1,2 @@
+export { useAnnouncement } from './use-announcement';
+export { useIsNarrowLayout } from './use-is-narrow-layout';

@@ -1,0 +1,7 @@
+import { type ClassValue, clsx } from 'clsx';
+import { twMerge } from 'tailwind-merge';
+
+/** Joins class names; of two conflicting Tailwind classes, the later one is kept. */
+export function mergeClassNames(...classNames: ClassValue[]): string {
+  return twMerge(clsx(classNames));
+}

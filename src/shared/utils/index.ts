@@ -1,0 +1,3 @@
+export { mergeClassNames } from './class-names';
+export * from './dates';
+export { formatCount, groupThousands } from './number-formatting';
