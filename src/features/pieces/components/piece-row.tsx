@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@shared/components';
+import { formatRecordedTime, isInCurrentYear } from '@shared/utils';
+
+import { formatTitle, MISSING_VALUE } from '../domain';
+import { useSplitFormatter } from '../hooks/use-split-formatter';
+import { FeelChip } from './feel-chip';
+import { PieceBadges } from './piece-badges';
+import { PieceLink, type PieceRowProps } from './piece-link';
+
+export const PieceRow = memo(function PieceRow({
+  piece,
+  isPersonalBest,
+  isYearHidden = false,
+}: PieceRowProps): ReactElement {
+  const formatSplit = useSplitFormatter();
+  const datePattern =
+    isYearHidden || isInCurrentYear(piece.performedAt) ? 'ddd D MMM' : 'D MMM YYYY';
+  const details = [
+    formatRecordedTime(piece.performedAt, datePattern),
+    `${piece.strokeRate ?? MISSING_VALUE} spm`,
+    `drag ${piece.dragFactor ?? MISSING_VALUE}`,
+  ];
+
+  return (
+    <PieceLink
+      piece={piece}
+      isPersonalBest={isPersonalBest}
+      className="flex-col items-stretch gap-0.5 py-2.5"
+    >
+      <View className="flex-row items-center gap-2">
+        <Text variant="rowTitle" numberOfLines={2} className="shrink">
+          {formatTitle(piece)}
+        </Text>
+        <PieceBadges isPersonalBest={isPersonalBest} isSample={piece.isSample} />
+        <Text variant="heading" className="ml-auto">
+          {formatSplit(piece.splitTenths)}
+        </Text>
+      </View>
+      <View className="min-h-[22px] flex-row items-center justify-between gap-2">
+        <Text variant="caption" className="shrink">
+          {details.join(' · ')}
+        </Text>
+        {piece.feelTag && <FeelChip feelTag={piece.feelTag} />}
+      </View>
+    </PieceLink>
+  );
+});

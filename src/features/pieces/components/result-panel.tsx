@@ -1,0 +1,66 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { Card, Icon, Text } from '@shared/components';
+import { mergeClassNames } from '@shared/utils';
+
+/** The dark panel that echoes the erg's monitor. Its 1 px gaps draw the rules between cells. */
+export function ResultPanel({ className, ...props }: ViewProps): ReactElement {
+  return (
+    <Card
+      className={mergeClassNames('gap-px border-panel-border bg-panel-border', className)}
+      {...props}
+    />
+  );
+}
+
+export function PanelRow(props: ViewProps): ReactElement {
+  return <View className="flex-row gap-px" {...props} />;
+}
+
+interface PanelStatProps {
+  label: string;
+  value: string;
+  className?: string;
+}
+
+export function PanelStat({ label, value, className }: PanelStatProps): ReactElement {
+  return (
+    <View accessible className={mergeClassNames('flex-1 bg-panel py-2.5 pl-4 pr-1', className)}>
+      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit className="text-panel-muted">
+        {label}
+      </Text>
+      <Text
+        variant="rowTitle"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="text-[22px] text-panel-foreground"
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export interface PanelCaptionProps {
+  text: string;
+  isPersonalBest: boolean;
+}
+
+export function PanelCaption({ text, isPersonalBest }: PanelCaptionProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {isPersonalBest && <Icon source={Trophy} color="gold" size={16} />}
+      <Text
+        variant="caption"
+        className={mergeClassNames(
+          'shrink',
+          isPersonalBest ? 'font-body-semibold text-gold' : 'text-panel-muted',
+        )}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}

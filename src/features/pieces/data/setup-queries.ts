@@ -1,0 +1,66 @@
+import type { SqlConnection } from '@core/database';
+
+import { getSetupKey, type Piece } from '../domain';
+import { NEWEST_FIRST, OLDEST_FIRST, selectFirstPiece, selectPieces } from './piece-records';
+
+export interface SetupCriteria {
+  /** True selects preset setups; false selects custom and interval setups. */
+  isPreset: boolean;
+  minPieceCount: number;
+  limit: number;
+}
+
+export function listLatestPiecePerSetup(
+  connection: SqlConnection,
+  { isPreset, minPieceCount, limit }: SetupCriteria,
+): Promise<Piece[]> {
+  return selectPieces(
+    connection,
+    `WHERE rowid IN (
+       WITH recent_setups AS (
+         SELECT setup_key FROM pieces
+         WHERE is_sample = 0 AND preset_key IS ${isPreset ? 'NOT NULL' : 'NULL'}
+         GROUP BY setup_key
+         HAVING COUNT(*) >= ?
+         ORDER BY MAX(performed_at_ms) DESC
+         LIMIT ?
+       )
+       SELECT (
+         SELECT rowid FROM pieces
+         WHERE is_sample = 0 AND setup_key = recent_setups.setup_key
+         ORDER BY ${NEWEST_FIRST} LIMIT 1
+       ) FROM recent_setups
+     ) ORDER BY ${NEWEST_FIRST}`,
+    [minPieceCount, limit],
+  );
+}
+
+export function listRecentPiecesOfSetup(
+  connection: SqlConnection,
+  setupKey: string,
+  limit: number,
+): Promise<Piece[]> {
+  return selectPieces(
+    connection,
+    `WHERE is_sample = 0 AND setup_key = ? ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+    [setupKey, limit],
+  );
+}
+
+export function findPreviousPieceOfSetup(
+  connection: SqlConnection,
+  piece: Piece,
+): Promise<Piece | null> {
+  return selectFirstPiece(
+    connection,
+    `WHERE is_sample = ? AND setup_key = ? AND (${OLDEST_FIRST}) < (?, ?, ?)
+     ORDER BY ${NEWEST_FIRST}`,
+    [
+      Number(piece.isSample),
+      getSetupKey(piece),
+      Date.parse(piece.performedAt),
+      piece.createdAt,
+      piece.id,
+    ],
+  );
+}

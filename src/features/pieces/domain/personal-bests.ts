@@ -1,0 +1,31 @@
+import type { Piece, PieceResult } from './piece';
+import type { PresetKey } from './presets';
+import { isBetterResult } from './result-comparison';
+
+export interface PersonalBest {
+  presetKey: PresetKey;
+  piece: Piece;
+  /** The piece that `piece` displaced; null for the first result of the preset. */
+  previousPiece: Piece | null;
+}
+
+export function holdsPersonalBest(piece: Piece, personalBests: PersonalBest[]): boolean {
+  return personalBests.some((personalBest) => personalBest.piece.id === piece.id);
+}
+
+/**
+ * Returns each result that was strictly better than the best before it, so the last is the
+ * current personal best. `chronologicalResults` are the real pieces of one preset, oldest first.
+ */
+export function findPersonalBestHistory<Result extends PieceResult>(
+  chronologicalResults: Result[],
+): Result[] {
+  const history: Result[] = [];
+  for (const result of chronologicalResults) {
+    const bestResult = history.at(-1);
+    if (!bestResult || isBetterResult(result, bestResult)) {
+      history.push(result);
+    }
+  }
+  return history;
+}

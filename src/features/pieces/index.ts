@@ -1,0 +1,28 @@
+export { DragStepper } from './components/drag-stepper';
+export { FeelChip, FeelOption } from './components/feel-chip';
+export { PersonalBestBanner } from './components/personal-best-banner';
+export { PieceBadges } from './components/piece-badges';
+export { PieceLink, type PieceRowProps } from './components/piece-link';
+export { PieceRow } from './components/piece-row';
+export {
+  PanelCaption,
+  type PanelCaptionProps,
+  PanelRow,
+  PanelStat,
+  ResultPanel,
+} from './components/result-panel';
+export type { FilterTotals } from './data/filter-queries';
+export { clearPersonalBestAnnouncement, recordSave, useLastSave } from './data/last-save-store';
+export { resetListFilter, updateListFilter, useListFilter } from './data/list-filter-store';
+export type { PieceCounts } from './data/piece-queries';
+export { createPieceRepository, type PieceRepository } from './data/piece-repository';
+export * from './domain';
+export { usePieceMutation } from './hooks/use-piece-mutation';
+export {
+  PIECES_QUERY_KEY,
+  usePersonalBests,
+  usePieceCounts,
+  usePieceQuery,
+} from './hooks/use-piece-query';
+export { PieceRepositoryContext, usePieceRepository } from './hooks/use-piece-repository';
+export { useSplitFormatter } from './hooks/use-split-formatter';
