@@ -1,0 +1,26 @@
+import { isWithinLimit, LIMITS, type ListFilter, parseInteger } from '@features/pieces';
+
+export interface DragRangeTexts {
+  dragMin: string;
+  dragMax: string;
+}
+
+type DragRangeResult =
+  { range: Pick<ListFilter, 'dragMin' | 'dragMax'>; error: null } | { range: null; error: string };
+
+/** Parses the two typed bounds. A blank bound is unbounded. */
+export function parseDragRange(texts: DragRangeTexts): DragRangeResult {
+  const hasInvalidBound = [texts.dragMin, texts.dragMax].some(
+    (text) => text.trim() !== '' && !isWithinLimit(parseInteger(text), LIMITS.dragFactor),
+  );
+  if (hasInvalidBound) {
+    return { range: null, error: `Drag ${LIMITS.dragFactor.rangeText}` };
+  }
+
+  const dragMin = parseInteger(texts.dragMin);
+  const dragMax = parseInteger(texts.dragMax);
+  if (dragMin !== null && dragMax !== null && dragMin > dragMax) {
+    return { range: null, error: 'The minimum is above the maximum' };
+  }
+  return { range: { dragMin, dragMax }, error: null };
+}

@@ -1,0 +1,1 @@
+export { PieceListScreen } from './screens/piece-list-screen';
