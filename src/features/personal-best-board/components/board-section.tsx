@@ -1,0 +1,58 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import type { PersonalBest, Preset } from '@features/pieces';
+import { ListCard, SectionHeading } from '@shared/components';
+
+import { BoardRow, EmptyBoardRow } from './board-row';
+
+interface BoardSectionProps {
+  title: string;
+  presets: readonly Preset[];
+  personalBests: PersonalBest[];
+  announcedPieceId: string | null;
+  announcedRowRef: Ref<View>;
+}
+
+function findNewestPersonalBest(personalBests: PersonalBest[]): PersonalBest | undefined {
+  const [newest] = [...personalBests].sort(
+    (first, second) =>
+      Date.parse(second.piece.performedAt) - Date.parse(first.piece.performedAt) ||
+      Date.parse(second.piece.createdAt) - Date.parse(first.piece.createdAt),
+  );
+  return newest;
+}
+
+export function BoardSection({
+  title,
+  presets,
+  personalBests,
+  announcedPieceId,
+  announcedRowRef,
+}: BoardSectionProps): ReactElement {
+  const newestPersonalBest = findNewestPersonalBest(personalBests);
+
+  return (
+    <View>
+      <SectionHeading title={title} />
+      <ListCard>
+        {presets.map(({ key, label }) => {
+          const personalBest = personalBests.find(({ presetKey }) => presetKey === key);
+          if (!personalBest) {
+            return <EmptyBoardRow key={key} label={label} />;
+          }
+          const isAnnounced = personalBest.piece.id === announcedPieceId;
+          return (
+            <View key={key} ref={isAnnounced ? announcedRowRef : null}>
+              <BoardRow
+                personalBest={personalBest}
+                isNewest={personalBest === newestPersonalBest}
+                isAnnounced={isAnnounced}
+              />
+            </View>
+          );
+        })}
+      </ListCard>
+    </View>
+  );
+}

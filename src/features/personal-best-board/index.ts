@@ -1,0 +1,1 @@
+export { PersonalBestBoardScreen } from './screens/personal-best-board-screen';
