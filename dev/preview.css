@@ -1,0 +1,32 @@
+/* Keeps the preview at a phone's width in a desktop window. */
+body {
+  background: var(--color-elevated);
+}
+
+#root {
+  max-width: 480px;
+  margin: 0 auto;
+}
+
+/* Draws react-native-web's switch (track, then thumb) in the shape of a phone's native switch. */
+div:has(> input[role='switch']) {
+  width: 52px !important;
+  height: 32px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(1) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(2) {
+  left: 3px !important;
+  width: 26px !important;
+  height: 26px !important;
+  margin: 3px 0 !important;
+  background: white !important;
+}
+
+div:has(> input[role='switch']:checked) > :nth-child(2) {
+  left: 23px !important;
+}

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Enough rounds for the longest chain: write, invalidation, read, render, list measurement. */
+const FLUSH_ROUND_COUNT = 4;
+const FRAME_DURATION_MS = 17;
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs pending promises, queries and the renders that follow from them. */
+export async function flushUpdates() {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+    await advanceTime(FRAME_DURATION_MS);
+  }
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Focuses the input and replaces its text in one change, as a paste does. */
+export async function fillInput(label: string, text: string) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Returns the accessible names of the piece rows on the current screen, top to bottom. */
+export function getPieceRowLabels(): string[] {
+  return screen.queryAllByLabelText(/, split \d/).map((row) => row.props.accessibilityLabel);
+}
