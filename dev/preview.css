@@ -8,6 +8,11 @@ body {
   margin: 0 auto;
 }
 
+/* A native header insets its buttons; React Navigation's web header does not. */
+[data-testid='header-button'] {
+  margin: 0 8px !important;
+}
+
 /* Draws react-native-web's switch (track, then thumb) in the shape of a phone's native switch. */
 div:has(> input[role='switch']) {
   width: 52px !important;

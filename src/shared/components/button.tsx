@@ -56,3 +56,7 @@ export function Button({
     </Touchable>
   );
 }
+
+export function HeaderButton(props: ButtonProps): ReactElement {
+  return <Button testID="header-button" variant="link" className="px-2" {...props} />;
+}

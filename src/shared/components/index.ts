@@ -1,10 +1,10 @@
 export { Badge } from './badge';
-export { Button } from './button';
+export { Button, HeaderButton } from './button';
 export { Card, ListCard } from './card';
 export { Chip, RadioChip } from './chip';
 export { ConfirmationSheet } from './confirmation-sheet';
 export { EmptyState, ReadErrorState } from './empty-state';
-export { ErrorMessage } from './error-message';
+export { ErrorMessage, type ErrorMessageProps } from './error-message';
 export { Icon } from './icon';
 export { IconButton } from './icon-button';
 export { MenuItem } from './menu-item';

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { parseInteger } from '@features/pieces';
+import { ErrorMessage, Stepper, Text } from '@shared/components';
+
+interface TimePartStepperProps {
+  label: string;
+  /** Two digits. */
+  value: string;
+  valueCount: number;
+  stepSize: number;
+  onChange: (value: string) => void;
+}
+
+function TimePartStepper({
+  label,
+  value,
+  valueCount,
+  stepSize,
+  onChange,
+}: TimePartStepperProps): ReactElement {
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  function parseTimePart(text: string): number | null {
+    const timePart = parseInteger(text);
+    return timePart !== null && timePart < valueCount ? timePart : null;
+  }
+
+  function changeTimePart(timePart: number | null, text: string | null): void {
+    setTypedText(text);
+    if (timePart !== null) {
+      onChange(String(timePart).padStart(2, '0'));
+    }
+  }
+
+  const isInvalid = typedText !== null && typedText !== '' && parseTimePart(typedText) === null;
+
+  return (
+    <View className="flex-1">
+      <Text variant="label" className="pb-1.5 pl-1">
+        {label}
+      </Text>
+      <Stepper
+        label={label}
+        value={typedText ?? value}
+        placeholder={value}
+        isInvalid={isInvalid}
+        onChangeText={(text) => changeTimePart(parseTimePart(text), text)}
+        onBlur={() => setTypedText(isInvalid ? typedText : null)}
+        onStep={(direction) =>
+          changeTimePart((Number(value) + direction * stepSize + valueCount) % valueCount, null)
+        }
+      />
+      {isInvalid && <ErrorMessage message={`${label} 0–${valueCount - 1}`} />}
+    </View>
+  );
+}
+
+interface TimePickerProps {
+  /** `HH:mm` */
+  time: string;
+  onChange: (time: string) => void;
+}
+
+export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
+  const hour = time.slice(0, 2);
+  const minute = time.slice(-2);
+
+  return (
+    <View className="flex-row gap-3">
+      <TimePartStepper
+        label="Hour"
+        value={hour}
+        valueCount={24}
+        stepSize={1}
+        onChange={(changedHour) => onChange(`${changedHour}:${minute}`)}
+      />
+      <TimePartStepper
+        label="Minute"
+        value={minute}
+        valueCount={60}
+        stepSize={5}
+        onChange={(changedMinute) => onChange(`${hour}:${changedMinute}`)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+
+import { MAX_FIXED_LAYOUT_FONT_SCALE, TABULAR_NUMERALS, useThemeColors } from '@core/theme';
+import { mergeClassNames } from '@shared/utils';
+
+import { getDisplayedText, getFieldLabel } from '../domain/field-formats';
+import type { FieldName } from '../domain/form-values';
+import { classifyTextChange } from '../domain/text-changes';
+import { useEditor, useFormSelector, useIsFieldFocused } from '../hooks/use-editor';
+import { focusField, focusNextField, focusPreviousField } from '../state/focus-actions';
+import { editField } from '../state/typing-actions';
+import { useFormScroll } from './form-scroll-view';
+
+interface NumericInputProps extends TextInputProps {
+  field: FieldName;
+}
+
+/** A real text input without the system keyboard, so hardware keys, paste and screen readers work. */
+export function NumericInput({
+  field,
+  className,
+  style,
+  ...props
+}: NumericInputProps): ReactElement {
+  const editor = useEditor();
+  const colors = useThemeColors();
+  const { keepInputVisible } = useFormScroll();
+  const inputRef = useRef<TextInput>(null);
+  const isFocused = useIsFieldFocused(field);
+  const displayedText = useFormSelector((values) => getDisplayedText(values, field));
+
+  // Also runs on each key, which brings the field back if the user scrolled away from it.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    inputRef.current?.focus();
+    return keepInputVisible(inputRef.current);
+  }, [isFocused, displayedText, keepInputVisible]);
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key === 'Backspace' && displayedText === '') {
+      event.preventDefault();
+      focusPreviousField(editor);
+    }
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label={getFieldLabel(editor.form.getValues(), field)}
+      value={displayedText}
+      inputMode="none"
+      autoComplete="off"
+      autoCorrect={false}
+      submitBehavior="submit"
+      selectionColor={colors.accent}
+      maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+      className={mergeClassNames('w-full p-0 font-display outline-none', className)}
+      style={[TABULAR_NUMERALS, style]}
+      onFocus={() => focusField(editor, field)}
+      onChangeText={(text) => editField(editor, field, classifyTextChange(displayedText, text))}
+      onKeyPress={handleKeyPress}
+      onSubmitEditing={() => focusNextField(editor)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { PieceEditorScreen } from './screens/piece-editor-screen';
