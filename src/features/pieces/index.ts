@@ -4,6 +4,7 @@ export { PersonalBestBanner } from './components/personal-best-banner';
 export { PieceBadges } from './components/piece-badges';
 export { PieceLink, type PieceRowProps } from './components/piece-link';
 export { PieceRow } from './components/piece-row';
+export { PieceRowsCard } from './components/piece-rows-card';
 export {
   PanelCaption,
   type PanelCaptionProps,

@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 
-import { holdsPersonalBest, type PersonalBest, type Piece, PieceRow } from '@features/pieces';
-import { Card, Icon, ListCard, SectionHeading, Text } from '@shared/components';
+import { type PersonalBest, type Piece, PieceRowsCard } from '@features/pieces';
+import { Card, Icon, SectionHeading, Text } from '@shared/components';
 
 interface CandidatesSectionProps {
   candidates: Piece[];
@@ -17,15 +17,7 @@ export function CandidatesSection({
     <>
       <SectionHeading title="Candidates" />
       {candidates.length > 0 ? (
-        <ListCard>
-          {candidates.map((piece) => (
-            <PieceRow
-              key={piece.id}
-              piece={piece}
-              isPersonalBest={holdsPersonalBest(piece, personalBests)}
-            />
-          ))}
-        </ListCard>
+        <PieceRowsCard pieces={candidates} personalBests={personalBests} />
       ) : (
         <Card className="flex-row items-center gap-3 p-4">
           <Icon source={Flag} color="muted" />

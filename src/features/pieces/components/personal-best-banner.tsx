@@ -6,13 +6,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { Icon, Text } from '@shared/components';
 import { useAnnouncement } from '@shared/hooks';
 
-import {
-  compareResults,
-  formatComparison,
-  formatResult,
-  getPreset,
-  type PersonalBest,
-} from '../domain';
+import { formatPersonalBestMargin, formatResult, getPreset, type PersonalBest } from '../domain';
 
 interface PersonalBestBannerProps {
   personalBest: PersonalBest;
@@ -23,12 +17,9 @@ export function PersonalBestBanner({
   personalBest,
   accessory,
 }: PersonalBestBannerProps): ReactElement {
-  const { presetKey, piece, previousPiece } = personalBest;
+  const { presetKey, piece } = personalBest;
   const title = `New PB for ${getPreset(presetKey).label}`;
-  const margin = previousPiece
-    ? formatComparison(compareResults(piece, previousPiece))
-    : 'First result';
-  const subtitle = `${formatResult(piece)} · ${margin}`;
+  const subtitle = `${formatResult(piece)} · ${formatPersonalBestMargin(personalBest)}`;
 
   useAnnouncement(`${title}, ${subtitle}`);
 

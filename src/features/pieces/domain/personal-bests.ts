@@ -1,12 +1,17 @@
 import type { Piece, PieceResult } from './piece';
 import type { PresetKey } from './presets';
-import { isBetterResult } from './result-comparison';
+import { compareResults, formatComparison, isBetterResult } from './result-comparison';
 
 export interface PersonalBest {
   presetKey: PresetKey;
   piece: Piece;
   /** The piece that `piece` displaced; null for the first result of the preset. */
   previousPiece: Piece | null;
+}
+
+/** "5.0 s faster", or "First result" when the personal best displaced no piece. */
+export function formatPersonalBestMargin({ piece, previousPiece }: PersonalBest): string {
+  return previousPiece ? formatComparison(compareResults(piece, previousPiece)) : 'First result';
 }
 
 export function holdsPersonalBest(piece: Piece, personalBests: PersonalBest[]): boolean {

@@ -6,11 +6,11 @@ const EQUAL_BAR_RATIO = 0.65;
  * `splitsTenths`, so small differences are visible, and a faster split has a longer bar.
  */
 export function createSplitScale(splitsTenths: number[]): (splitTenths: number) => number {
-  const slowestTenths = Math.max(...splitsTenths);
-  const rangeTenths = slowestTenths - Math.min(...splitsTenths);
+  const fastestTenths = Math.min(...splitsTenths);
+  const rangeTenths = Math.max(...splitsTenths) - fastestTenths;
   if (rangeTenths === 0) {
     return () => EQUAL_BAR_RATIO;
   }
   return (splitTenths) =>
-    SLOWEST_BAR_RATIO + ((1 - SLOWEST_BAR_RATIO) * (slowestTenths - splitTenths)) / rangeTenths;
+    1 - ((1 - SLOWEST_BAR_RATIO) * (splitTenths - fastestTenths)) / rangeTenths;
 }

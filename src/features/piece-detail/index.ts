@@ -1,0 +1,1 @@
+export { PieceDetailScreen } from './screens/piece-detail-screen';
