@@ -35,3 +35,12 @@ export async function fillInput(label: string, text: string) {
 export function getPieceRowLabels(): string[] {
   return screen.queryAllByLabelText(/, split \d/).map((row) => row.props.accessibilityLabel);
 }
+
+/** Reports the top screen as dismissed, as the native back button and back swipe do. */
+export async function navigateBack() {
+  const nativeScreens = screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onDismissed,
+  );
+  fireEvent(nativeScreens.at(-1), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  await flushUpdates();
+}

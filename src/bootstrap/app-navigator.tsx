@@ -8,8 +8,11 @@ import type { ReactElement } from 'react';
 import type { AppStackParamList } from '@core/navigation';
 import { FONT_FAMILIES } from '@core/theme';
 import { PersonalBestBoardScreen } from '@features/personal-best-board';
+import { PieceDetailScreen } from '@features/piece-detail';
+import { PieceEditorScreen } from '@features/piece-editor';
 import { PieceListScreen } from '@features/piece-list';
 import { SettingsScreen } from '@features/settings';
+import { SplitTrendScreen } from '@features/split-trend';
 
 import { useNavigationTheme } from './use-navigation-theme';
 
@@ -40,6 +43,17 @@ export function AppNavigator(): ReactElement {
           options={{ headerShown: false }}
         />
         <Stack.Screen name="PersonalBestBoard" component={PersonalBestBoardScreen} />
+        <Stack.Screen
+          name="PieceEditor"
+          component={PieceEditorScreen}
+          options={({ route }) => ({
+            presentation: 'modal',
+            headerTitle: route.params?.mode === 'edit' ? 'Edit piece' : 'New piece',
+            headerBackVisible: false,
+          })}
+        />
+        <Stack.Screen name="PieceDetail" component={PieceDetailScreen} />
+        <Stack.Screen name="SplitTrend" component={SplitTrendScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,0 +1,1 @@
+export { SplitTrendScreen } from './screens/split-trend-screen';
