@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
+import { ImportSheet, type ImportSheetHandle } from '@features/csv';
 import { resetListFilter } from '@features/pieces';
 import { Button, EmptyState, ReadErrorState } from '@shared/components';
 
@@ -11,12 +12,17 @@ import { NewPersonalBestLink } from './new-personal-best-link';
 import { NoPiecesState } from './no-pieces-state';
 import { PieceList } from './piece-list';
 
-export function ListContent({
+interface ListBodyProps extends PieceListState {
+  onImport: () => void;
+}
+
+function ListBody({
   data,
   isError,
   loadNextPage,
   retryRead,
-}: PieceListState): ReactElement | null {
+  onImport,
+}: ListBodyProps): ReactElement | null {
   if (isError) {
     return <ReadErrorState onRetry={retryRead} />;
   }
@@ -24,7 +30,7 @@ export function ListContent({
     return null;
   }
   if (data.totals.totalCount === 0) {
-    return <NoPiecesState />;
+    return <NoPiecesState onImport={onImport} />;
   }
   return (
     <>
@@ -50,6 +56,18 @@ export function ListContent({
           />
         </ScrollView>
       )}
+    </>
+  );
+}
+
+export function ListContent(list: PieceListState): ReactElement {
+  const importSheetRef = useRef<ImportSheetHandle>(null);
+
+  return (
+    <>
+      <ListBody {...list} onImport={() => importSheetRef.current?.startImport()} />
+      {/* Outside the empty state, which unmounts as soon as the imported pieces are listed. */}
+      <ImportSheet ref={importSheetRef} />
     </>
   );
 }

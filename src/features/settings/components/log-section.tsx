@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ExportCsvItem, ImportCsvItem } from '@features/csv';
 import { usePieceCounts } from '@features/pieces';
 import { ListCard, ReadErrorState, SectionHeading } from '@shared/components';
 
@@ -16,6 +17,8 @@ export function LogSection(): ReactElement | null {
     <>
       <SectionHeading title="Your log" />
       <ListCard>
+        <ExportCsvItem counts={counts} />
+        <ImportCsvItem />
         <RemoveSamplesItem counts={counts} />
       </ListCard>
       <ListCard className="mt-3">
