@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { UnsupportedSchemaError } from '@core/database';
 import { useServices } from '@core/services';
 import { PieceRepositoryContext } from '@features/pieces';
+import { WidgetSynchronizer } from '@features/widget';
 
 import { AppNavigator } from './app-navigator';
 import { ErrorScreen } from './error-screen';
@@ -43,6 +44,7 @@ export function AppLoader(): ReactElement | null {
   return (
     <PieceRepositoryContext value={repository}>
       <AppNavigator />
+      <WidgetSynchronizer />
     </PieceRepositoryContext>
   );
 }

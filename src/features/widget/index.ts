@@ -1,0 +1,1 @@
+export { WidgetSynchronizer } from './components/widget-synchronizer';
