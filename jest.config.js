@@ -21,6 +21,8 @@ function createProject(platform, testMatch) {
   return {
     ...preset,
     testMatch,
+    // `npm run test:native` runs these, after the bundles have been exported.
+    testPathIgnorePatterns: ['<rootDir>/test/native/'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/index.ts'],
     // react-native-gifted-charts leaves a timer running after unmount.
     fakeTimers: { enableGlobally: true, advanceTimers: true },
@@ -43,7 +45,10 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createProject('ios', ['<rootDir>/{src,test,plugins}/**/*.test.{ts,tsx}']),
-    createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+    createProject('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', '!**/*.android.test.*']),
+    createProject('android', [
+      '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      '<rootDir>/src/**/*.android.test.{ts,tsx}',
+    ]),
   ],
 };

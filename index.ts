@@ -1,0 +1,28 @@
+// `expo` loads first because it installs the URL global that joi requires.
+import { registerRootComponent } from 'expo';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+
+import { createApp } from '@bootstrap/create-app';
+import { DATABASE_FILE_NAME } from '@core/database';
+
+import './global.css';
+import { pickCsvFiles } from './src/native/file-picker';
+import { fileSharing } from './src/native/file-sharing';
+import { playLightHaptic } from './src/native/haptics';
+import { handleWidgetTask, writeAndroidSnapshot } from './src/native/widget/android-widget';
+import { writeIosSnapshot } from './src/native/widget/ios-widget';
+
+registerRootComponent(
+  createApp({
+    openDatabase: () => openDatabaseAsync(DATABASE_FILE_NAME),
+    writeWidgetSnapshot: Platform.OS === 'ios' ? writeIosSnapshot : writeAndroidSnapshot,
+    fileSharing,
+    pickCsvFiles,
+    playLightHaptic,
+  }),
+);
+
+// Android runs this headless task without mounting the root component. iOS never starts it.
+registerWidgetTaskHandler(handleWidgetTask);
