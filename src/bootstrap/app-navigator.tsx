@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -15,6 +15,7 @@ import { SettingsScreen } from '@features/settings';
 import { SplitTrendScreen } from '@features/split-trend';
 
 import { useNavigationTheme } from './use-navigation-theme';
+import { usePieceListLink } from './use-piece-list-link';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
 
@@ -33,9 +34,11 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator(): ReactElement {
   const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<AppStackParamList>();
+  usePieceListLink(navigationRef);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen
           name="PieceList"

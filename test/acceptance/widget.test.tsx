@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDailyPieces, buildIntervalPiece, buildPiece } from '@test/builders';
-import { failStatements } from '@test/faults';
+import { deletePiece, editPiece, logPiece, pressSave } from '@test/editor-interactions';
+import { failStatements, silenceErrorLog } from '@test/faults';
 import {
   advanceTime,
   fillInput,
   flushUpdates,
+  getPieceRowLabels,
   pressButton,
   pressControl,
 } from '@test/interactions';
@@ -85,6 +87,47 @@ describe('the widget snapshot at launch', () => {
   });
 });
 
+describe('the widget snapshot after a change to the log', () => {
+  it('follows a saved piece', async () => {
+    const { widgetStorage } = await renderApp({ pieces: [] });
+
+    await logPiece('2k', '7000 30');
+
+    expect(widgetStorage.lastSnapshot).toEqual(SINGLE_PIECE_SNAPSHOT);
+  });
+
+  it('follows an edited piece', async () => {
+    const { widgetStorage } = await renderApp({ pieces: [buildPiece()] });
+
+    await editPiece(/^2000 m/);
+    await fillInput('Total time', '6:56.0');
+    await pressSave();
+
+    expect(widgetStorage.lastSnapshot.personalBest2k).toEqual({ time: '6:56.0', split: '1:44.0' });
+  });
+
+  it('returns to the previous piece after a deletion', async () => {
+    const { widgetStorage } = await renderApp({
+      pieces: buildDailyPieces([{ durationTenths: 4200 }, { durationTenths: 4150 }]),
+    });
+
+    await deletePiece(/split 1:43.7/);
+
+    expect(widgetStorage.lastSnapshot).toEqual(SINGLE_PIECE_SNAPSHOT);
+  });
+
+  it('stays cleared while Home glance is off', async () => {
+    const { widgetStorage } = await renderApp({
+      pieces: [],
+      preferences: { glanceEnabled: false },
+    });
+
+    await logPiece('2k', '7000 30');
+
+    expect(widgetStorage.lastSnapshot).toBeNull();
+  });
+});
+
 describe('the widget snapshot after a change in Settings', () => {
   async function renderSettings(preferences = {}) {
     const app = await renderApp({ pieces: [buildPiece()], preferences });
@@ -136,6 +179,43 @@ describe('the widget snapshot after a change in Settings', () => {
     await pressControl('radio', '1:45');
 
     expect(widgetStorage.lastSnapshot).toEqual(SINGLE_PIECE_SNAPSHOT);
+  });
+});
+
+describe('a failed snapshot write', () => {
+  async function logPieceWithFailedWrite() {
+    const logSpy = silenceErrorLog();
+    const { widgetStorage, writeWidgetSnapshot } = await renderAppWithMockWriter();
+    writeWidgetSnapshot.mockRejectedValueOnce(new Error('Disk full'));
+    await logPiece('2k', '6550 30');
+    return { widgetStorage, logSpy };
+  }
+
+  it('does not fail the save', async () => {
+    await logPieceWithFailedWrite();
+
+    expect(getPieceRowLabels()).toHaveLength(2);
+    expect(screen.queryByText("Couldn't save — try again")).toBeNull();
+  });
+
+  it('is logged and leaves the previous snapshot', async () => {
+    const { widgetStorage, logSpy } = await logPieceWithFailedWrite();
+
+    expect(logSpy).toHaveBeenLastCalledWith(
+      'Writing the widget snapshot failed',
+      new Error('Disk full'),
+    );
+    expect(widgetStorage.lastSnapshot).toEqual(SINGLE_PIECE_SNAPSHOT);
+  });
+
+  it('is retried after a change that leaves the snapshot the same', async () => {
+    const { widgetStorage } = await logPieceWithFailedWrite();
+
+    await editPiece(/split 1:43.7/);
+    await fillInput('Rate', '32');
+    await pressSave();
+
+    expect(widgetStorage.lastSnapshot.personalBest2k).toEqual({ time: '6:55.0', split: '1:43.7' });
   });
 });
 
