@@ -1,24 +1,26 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import type { CsvFile, FileSharing } from '@core/services';
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
-}
+import {
+  deleteCacheDirectory,
+  EXPORT_DIRECTORY_NAME,
+  PICKER_DIRECTORY_NAME,
+} from './cache-directories';
 
+/** Keeps the file afterwards: on Android, the receiving app can read it after this resolves. */
 async function shareFile({ name, text }: CsvFile): Promise<void> {
-  const file = new File(getExportDirectory(), name);
+  const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  // As bytes, so that no native string conversion can drop the byte order mark.
+  file.write(new TextEncoder().encode(text));
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
 async function deleteCachedFiles(): Promise<void> {
-  const directory = getExportDirectory();
-  if (directory.exists) {
-    directory.delete();
-  }
+  deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+  deleteCacheDirectory(PICKER_DIRECTORY_NAME);
 }
 
 export const fileSharing: FileSharing = {
