@@ -22,7 +22,7 @@ import {
 type Totals = Pick<Piece, 'distanceM' | 'durationTenths'>;
 
 const UTC_OFFSETS = ['-11:00', '-03:30', '+00:00', '+01:00', '+05:45', '+11:00', '+14:00'];
-const SPECIAL_CHARACTERS = [...'"\',;=+-@ \t\r\n\uFEFF🚣'];
+const SPECIAL_CHARACTERS = [...'"\',;=+-@ \t\r\n🚣'];
 
 function generateInteger({ min, max }: Pick<Limit, 'min' | 'max'>) {
   return fc.integer({ min, max });

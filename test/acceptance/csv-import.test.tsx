@@ -151,7 +151,7 @@ describe('a confirmed import', () => {
     await pressButton('Import 400 pieces');
 
     expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
-    expect(screen.getByText('Nothing was imported. Your log is unchanged.')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing was imported')).toBeOnTheScreen();
     expect(await repository.listAllPieces()).toEqual([]);
   });
 

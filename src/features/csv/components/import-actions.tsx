@@ -28,12 +28,7 @@ export function ImportActions({
   }
   return (
     <>
-      {hasSaveFailed && (
-        <ErrorMessage
-          message="Nothing was imported. Your log is unchanged."
-          className="pb-3 pt-0"
-        />
-      )}
+      {hasSaveFailed && <ErrorMessage message="Nothing was imported" className="pb-3 pt-0" />}
       <View className="flex-row gap-2">
         <Button label="Cancel" variant="secondary" onPress={cancelImport} />
         <Button

@@ -50,7 +50,7 @@ export function ImportPreview({ summary }: { summary: ImportSummary }): ReactEle
   }
   return (
     <>
-      <Text variant="caption" className="-mt-2 pb-2">
+      <Text variant="caption" className="-mt-1 pb-2">
         {summary.subtitle}
       </Text>
       {newPieces.length > 0 && (

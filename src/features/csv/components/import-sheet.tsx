@@ -12,6 +12,7 @@ export interface ImportSheetHandle {
   startImport(): Promise<void>;
 }
 
+const PROGRESS_TITLES = { reading: 'Reading…', saving: 'Importing…' };
 const PROGRESS_LABELS = { reading: 'Checking your pieces', saving: 'Adding to your log' };
 
 /** Mount this outside any view that an import replaces: a presented sheet must not unmount. */
@@ -25,7 +26,7 @@ export function ImportSheet({ ref }: { ref: Ref<ImportSheetHandle> }): ReactElem
   return (
     <Sheet
       ref={sheetRef}
-      title={state.step === 'preview' ? state.summary.title : 'Importing…'}
+      title={state.step === 'preview' ? state.summary.title : PROGRESS_TITLES[state.step]}
       isDismissible={state.step === 'preview'}
       footer={<ImportActions {...csvImport} />}
     >

@@ -14,8 +14,8 @@ interface HeaderCandidate extends FileLayout {
   missingColumns: string[];
   /** The share of the format's required columns that the record has, from 0 to 1. */
   matchRatio: number;
-  /** The number of records that have as many cells as this one. */
-  alignedRecordCount: number;
+  /** The number of records whose cell count differs from that of this one. */
+  misalignedRecordCount: number;
 }
 
 const FORMATS = [CONCEPT2_FORMAT, ERGSLATE_FORMAT];
@@ -40,7 +40,7 @@ function listHeaderCandidates(text: string, delimiter: string): HeaderCandidate[
         delimiter,
         missingColumns,
         matchRatio: 1 - missingColumns.length / format.requiredColumns.length,
-        alignedRecordCount: records.filter((record) => record.length === cells.length).length,
+        misalignedRecordCount: records.filter((record) => record.length !== cells.length).length,
       };
     }),
   );
@@ -53,11 +53,13 @@ function listHeaderCandidates(text: string, delimiter: string): HeaderCandidate[
 export function detectFileLayout(text: string): FileLayout {
   const [header] = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter))
     .filter((candidate) => candidate.matchRatio >= MIN_RECOGNIZED_MATCH_RATIO)
-    .sort((a, b) => b.matchRatio - a.matchRatio || b.alignedRecordCount - a.alignedRecordCount);
+    .sort(
+      (a, b) => b.matchRatio - a.matchRatio || a.misalignedRecordCount - b.misalignedRecordCount,
+    );
 
   if (!header) {
     throw new ImportError(
-      `This isn't an Ergslate or Concept2 Logbook export. It has neither Ergslate's columns (performed_at, kind, split_seconds and others) nor the Logbook's (${CONCEPT2_FORMAT.requiredColumns.join(', ')}).`,
+      `This isn't an Ergslate or Concept2 Logbook export. A Logbook export has the columns ${CONCEPT2_FORMAT.requiredColumns.join(', ')}.`,
     );
   }
   if (header.missingColumns.length > 0) {

@@ -14,6 +14,8 @@ interface Header {
   columnCount: number;
   /** The number of cells up to the last required column. Excel can omit empty cells after it. */
   minCellCount: number;
+  /** True if a space follows each delimiter. That space is then not part of a value either. */
+  isPadded: boolean;
 }
 
 function isBlank(cells: string[]): boolean {
@@ -29,6 +31,7 @@ function createHeader(cells: string[], format: ImportFormat): Header {
     columnIndexes: new Map(names.map((name) => [name, names.indexOf(name)])),
     columnCount: cells.length,
     minCellCount: Math.max(...requiredIndexes) + 1,
+    isPadded: cells.slice(1).every((cell) => cell.startsWith(' ')),
   };
 }
 
@@ -68,7 +71,7 @@ export async function readTable(text: string, reportProgress: ProgressReporter):
       const isUnterminated = index === records.length - 1 && !hasFinalLineBreak;
       rows.push({
         rowNumber: index + 1,
-        cells,
+        cells: header.isPadded ? cells.map((cell) => cell.replace(/^ /, '')) : cells,
         columnIndexes: header.columnIndexes,
         structureError: findStructureError(record, header, isUnterminated),
         isLastCellOpen: isUnterminated && !isFinalCellComplete,
