@@ -60,7 +60,13 @@ export function NumericInput({
       className={mergeClassNames('w-full p-0 font-display outline-none', className)}
       style={[TABULAR_NUMERALS, style]}
       onFocus={() => focusField(editor, field)}
-      onChangeText={(text) => editField(editor, field, classifyTextChange(displayedText, text))}
+      onChangeText={(text) =>
+        editField(
+          editor,
+          field,
+          classifyTextChange(displayedText, text, !editor.focusStore.getState().isEdited),
+        )
+      }
       onKeyPress={handleKeyPress}
       onSubmitEditing={() => focusNextField(editor)}
       {...props}
