@@ -1,3 +1,6 @@
+// A zone with daylight saving, so that date tests give the same result on every machine.
+process.env.TZ = 'Europe/London';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -43,7 +46,8 @@ function createProject(platform, testMatch) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also transforms React Native's lazy imports.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', '!**/*.android.test.*']),
     createProject('android', [
