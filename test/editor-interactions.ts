@@ -1,15 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { flushUpdates, pressButton } from './interactions';
-
-const NAMED_KEYS = ['Next', 'Backspace', 'Save'];
-
-/** Splits "8 Next 500" into one entry for each tap: 8, Next, 5, 0, 0. */
-export function splitKeys(keySequence: string) {
-  return keySequence
-    .split(' ')
-    .flatMap((token) => (NAMED_KEYS.includes(token) ? token : [...token]));
-}
+import { splitKeys } from './key-sequence';
 
 /** Taps the in-app keypad, for example `pressKeys('7000 30 Save')`. */
 export async function pressKeys(keySequence: string) {

@@ -31,9 +31,17 @@ export async function fillInput(label: string, text: string) {
   await flushUpdates();
 }
 
+/** FlashList recycles rows, so their order in the tree differs from their order on screen. */
+function getListIndex(element): number {
+  return element ? (element.props.index ?? getListIndex(element.parent)) : 0;
+}
+
 /** Returns the accessible names of the piece rows on the current screen, top to bottom. */
 export function getPieceRowLabels(): string[] {
-  return screen.queryAllByLabelText(/, split \d/).map((row) => row.props.accessibilityLabel);
+  return screen
+    .queryAllByLabelText(/, split \d/)
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
+    .map((row) => row.props.accessibilityLabel);
 }
 
 /** Reports the top screen as dismissed, as the native back button and back swipe do. */

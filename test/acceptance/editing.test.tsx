@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPiece } from '@test/builders';
+import { editPiece, pressSave } from '@test/editor-interactions';
+import { fillInput } from '@test/interactions';
+import { renderApp } from '@test/render-app';
+
+describe('editing a piece', () => {
+  it('moves a derived split with the total time', async () => {
+    const piece = buildPiece();
+    const app = await renderApp({ pieces: [piece] });
+    await editPiece(/^2000 m/);
+
+    await fillInput('Total time', '6:56.0');
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([
+      { id: piece.id, durationTenths: 4160, splitTenths: 1040 },
+    ]);
+  });
+
+  it('keeps a split that was typed differently', async () => {
+    const app = await renderApp({ pieces: [buildPiece({ splitTenths: 1052 })] });
+    await editPiece(/^2000 m/);
+
+    await fillInput('Total time', '6:56.0');
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([
+      { durationTenths: 4160, splitTenths: 1052 },
+    ]);
+  });
+
+  it('neither demands nor invents values that an imported piece lacks', async () => {
+    const missingValues = { strokeRate: null, dragFactor: null, feelTag: null };
+    const app = await renderApp({ pieces: [buildPiece(missingValues)] });
+    await editPiece(/^2000 m/);
+
+    await fillInput('Notes', 'Club test');
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([
+      { ...missingValues, notes: 'Club test' },
+    ]);
+  });
+
+  it('says that a sample stays a sample', async () => {
+    await renderApp();
+
+    await editPiece(/^2000 m/);
+
+    expect(screen.getByText(/This stays a sample/)).toBeVisible();
+  });
+
+  it('does not make an edited sample a personal best', async () => {
+    const app = await renderApp();
+    await editPiece(/^2000 m/);
+
+    await fillInput('Total time', '6:30.0');
+    await pressSave();
+
+    expect(screen.getByText('1:37.5')).toBeVisible();
+    expect(await app.repository.listPersonalBests()).toEqual([]);
+  });
+});

@@ -1,0 +1,233 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildPiece } from '@test/builders';
+import {
+  logPiece,
+  openEditor,
+  pressKeys,
+  pressSave,
+  typeOnKeyboard,
+} from '@test/editor-interactions';
+import { failStatements, silenceErrorLog } from '@test/faults';
+import {
+  fillInput,
+  flushUpdates,
+  getPieceRowLabels,
+  pressButton,
+  pressControl,
+} from '@test/interactions';
+import { renderApp } from '@test/render-app';
+
+describe('logging a piece', () => {
+  it('takes nine taps for a 2k: +, 2k, 7, 0, 0, 0, 3, 0, Save', async () => {
+    await renderApp({ pieces: [] });
+
+    await pressButton('Add piece');
+    await pressButton('2k');
+    await pressKeys('7000 30 Save');
+
+    expect(getPieceRowLabels()).toEqual([
+      '2000 m, personal best, Saturday 9 January 2027, split 1:45.0, rate 30, drag 120, Steady',
+    ]);
+  });
+
+  it('lists a 2k typed on a hardware keyboard as 7:00.0, rate 30, drag 125', async () => {
+    await renderApp({ pieces: [] });
+    await openEditor('2k');
+
+    await typeOnKeyboard('Total time', '7:00.0');
+    await typeOnKeyboard('Rate', '30');
+    await typeOnKeyboard('Drag', '125');
+    await pressSave();
+
+    expect(getPieceRowLabels()).toEqual([
+      '2000 m, personal best, Saturday 9 January 2027, split 1:45.0, rate 30, drag 125, Steady',
+    ]);
+  });
+
+  it('keeps the piece after a restart', async () => {
+    const app = await renderApp({ pieces: [] });
+    await logPiece('2k', '7000 30');
+
+    await app.restartApp();
+
+    expect(screen.getByText('1:45.0')).toBeVisible();
+  });
+
+  it.each([
+    ['30 min', '7702 20', { kind: 'time', presetKey: '30min', distanceM: 7702, splitTenths: 1168 }],
+    ['30 min', 'Next 1550 20', { distanceM: null, durationTenths: 18000, splitTenths: 1150 }],
+    ['2k', 'Next 145 Next 30', { distanceM: 2000, durationTenths: null, splitTenths: 1050 }],
+    ['Half marathon', '117530 24', { distanceM: 21097, durationTenths: 46730 }],
+    [
+      'Custom distance',
+      '100 Next 180 45',
+      { presetKey: null, distanceM: 100, durationTenths: 180 },
+    ],
+    ['Custom distance', '2000 Next 7000 30', { presetKey: '2k' }],
+    ['Custom distance', '2001 Next 7000 30', { presetKey: null }],
+    [
+      'Custom time',
+      '2000 Next 5000 22',
+      { presetKey: null, durationTenths: 12000, splitTenths: 1200 },
+    ],
+    ['Custom time', '3000 Next 7500 22', { presetKey: '30min' }],
+  ])('stores %s typed as "%s"', async (setupName, keySequence, expectedFields) => {
+    const app = await renderApp({ pieces: [] });
+
+    await logPiece(setupName, keySequence);
+
+    expect(await app.repository.listAllPieces()).toMatchObject([expectedFields]);
+  });
+
+  it('stores the feel and the notes as typed', async () => {
+    const app = await renderApp({ pieces: [] });
+    const notes = ' Legs\' day"); DROP TABLE pieces; -- 🚣\n';
+    await openEditor('2k');
+    await pressKeys('7000 30');
+
+    await pressControl('radio', 'Grind');
+    await fillInput('Notes', notes);
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([{ feelTag: 'grind', notes }]);
+  });
+
+  it('stores a typed time and a typed split that disagree', async () => {
+    const app = await renderApp({ pieces: [] });
+    await openEditor('2k');
+    await pressKeys('7000 30');
+
+    await fillInput('Split', '1:46.0');
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([
+      { durationTenths: 4200, splitTenths: 1060 },
+    ]);
+  });
+
+  it('stores the date and time chosen in the picker', async () => {
+    const app = await renderApp({ pieces: [] });
+    await openEditor('2k');
+
+    await pressButton(/change date and time/);
+    await pressButton('Previous month');
+    await pressButton('30 December 2026');
+    await fillInput('Hour', '6');
+    await fillInput('Minute', '30');
+    await pressButton('Done');
+    await pressKeys('7000 30 Save');
+
+    const [piece] = await app.repository.listAllPieces();
+    expect(piece.performedAt).toMatch(/^2026-12-30T06:30:00/);
+  });
+
+  it('offers no future day', async () => {
+    await renderApp({ pieces: [] });
+    await openEditor('2k');
+
+    await pressButton(/change date and time/);
+
+    expect(screen.getByRole('button', { name: '10 January 2027' })).toBeDisabled();
+  });
+
+  it('stores one piece after a double tap on Save', async () => {
+    const app = await renderApp({ pieces: [] });
+    await openEditor('2k');
+    await pressKeys('7000 30');
+    const saveKey = within(screen.getByTestId('keypad')).getByText('Save');
+
+    await act(async () => {
+      fireEvent.press(saveKey);
+      fireEvent.press(saveKey);
+    });
+    await flushUpdates();
+
+    expect(await app.repository.listAllPieces()).toHaveLength(1);
+  });
+
+  it('keeps the typed result when the setup changes', async () => {
+    const app = await renderApp({ pieces: [] });
+    await openEditor('6k');
+    await pressKeys('19300 24');
+
+    await pressButton(/change setup/);
+    await pressButton('5k');
+    await pressSave();
+
+    expect(await app.repository.listAllPieces()).toMatchObject([
+      { presetKey: '5k', durationTenths: 11700, splitTenths: 1170, strokeRate: 24 },
+    ]);
+  });
+});
+
+describe('hints in the form', () => {
+  it.each([
+    ['2k', '6550', '5.0 s faster than your PB'],
+    ['2k', '7000', 'Equals your PB'],
+    ['2k', 'Next 1460', '1.0 s/500 m slower than your PB'],
+    ['30 min', '7702', '34 m short of your PB'],
+    ['5k', '19000', 'Your first 5k result'],
+    ['Custom distance', '2000', 'Counts as 2k'],
+  ])('for %s and "%s" say "%s"', async (setupName, keySequence, expectedHint) => {
+    await renderApp({
+      pieces: [buildPiece(), buildPiece({ kind: 'time', durationTenths: 18000, distanceM: 7736 })],
+    });
+    await openEditor(setupName);
+
+    await pressKeys(keySequence);
+
+    expect(screen.getByText(expectedHint)).toBeVisible();
+  });
+
+  it.each([
+    ['1:45.1', 0],
+    ['1:45.2', 1],
+  ])('for 7:00.0 with split %s include %i mismatch hints', async (split, expectedCount) => {
+    await renderApp({ pieces: [] });
+    await openEditor('2k');
+    await pressKeys('7000');
+
+    await fillInput('Split', split);
+
+    expect(screen.queryAllByText(/give a 1:45.0 split/)).toHaveLength(expectedCount);
+  });
+});
+
+describe('a failed write', () => {
+  async function failSave() {
+    const app = await renderApp({ pieces: [] });
+    failStatements(app.faults, /^COMMIT/);
+    await logPiece('2k', '7000 30');
+    return app;
+  }
+
+  it('shows a toast and keeps the form', async () => {
+    await failSave();
+
+    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total time')).toHaveDisplayValue('7:00.0');
+  });
+
+  it('can be retried', async () => {
+    const app = await failSave();
+    app.faults.beforeStatement = undefined;
+
+    await pressSave();
+
+    expect(getPieceRowLabels()).toHaveLength(1);
+  });
+
+  it('is not reported when only the haptic fails', async () => {
+    silenceErrorLog();
+    await renderApp({
+      pieces: [],
+      services: { playLightHaptic: () => Promise.reject(new Error('No haptics')) },
+    });
+
+    await logPiece('2k', '7000 30');
+
+    expect(getPieceRowLabels()).toHaveLength(1);
+    expect(screen.queryByText("Couldn't save — try again")).toBeNull();
+  });
+});
