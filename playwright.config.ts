@@ -21,5 +21,8 @@ export default defineConfig({
     command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --dev --quiet`,
     url: BASE_URL,
   },
-  projects: [{ name: 'browser', testDir: 'e2e/tests' }],
+  projects: [
+    { name: 'browser', testDir: 'e2e/tests' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.spec.ts' },
+  ],
 });

@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../app-page';
+
+test.beforeEach(({ app }) => app.openApp());
+
+test('a hardware keyboard logs 7:00.0', async ({ app, page }) => {
+  await app.openEditor('2k');
+  await expect(app.getControl('textbox', 'Total time')).toBeFocused();
+
+  await page.keyboard.type('7:00.0\n30');
+  await app.savePiece();
+
+  await expect(app.getControl('button', /^2000 m, .* split 1:45.0, rate 30/)).toBeVisible();
+});
+
+test('a hardware key replaces a prefilled value wherever the caret is', async ({ app, page }) => {
+  await app.openEditor('2k');
+  const dragInput = app.getControl('textbox', 'Drag');
+
+  await dragInput.click({ position: { x: 14, y: 14 } });
+  await page.keyboard.type('135');
+
+  await expect(dragInput).toHaveValue('135');
+});
+
+test('dragging a row reorders it', async ({ app, page }) => {
+  await app.pressButtons(/^4×1000 m/, 'Edit');
+  const handle = app.getControl('button', '1, reorder row');
+  await handle.hover();
+  const { x, y } = await handle.boundingBox();
+
+  await page.mouse.down();
+  // A drag starts only after the handle has been held.
+  await page.waitForTimeout(600);
+  await page.mouse.move(x + 22, y + 75, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(app.getControl('textbox', 'Row 2 split')).toHaveValue('1:52.0');
+});
+
+test.describe('on a 320×568 screen', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the focused cell of 50 rows stays above the keypad', async ({ app }) => {
+    await app.openEditor('Intervals');
+    await app.pressKeys('50 Next 500 Next 100 Next');
+    await app.getControl('textbox', 'Row 43 split').click();
+
+    for (let rowNumber = 44; rowNumber <= 50; rowNumber += 1) {
+      await app.pressKeys('1450 30');
+
+      const cell = app.getControl('textbox', `Row ${rowNumber} split`);
+      await expect(cell).toBeFocused();
+      await expect(cell).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test("the focused field's error stays above the keypad", async ({ app }) => {
+    await app.openEditor('Custom distance');
+
+    await app.pressKeys('3000 Next 11000 26 Next 300');
+
+    await expect(app.getText('Drag 50–250')).toBeInViewport({ ratio: 1 });
+  });
+});
