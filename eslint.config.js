@@ -23,7 +23,10 @@ const featureZones = readdirSync(path.join(__dirname, 'src/features')).map((feat
   from: 'src/features',
   except: [
     feature,
-    ...(FEATURE_DEPENDENCIES[feature] ?? COMMON_FEATURES).map((name) => `${name}/index.ts`),
+    ...(FEATURE_DEPENDENCIES[feature] ?? COMMON_FEATURES).flatMap((name) => [
+      `${name}/index.ts`,
+      `${name}/domain/index.ts`,
+    ]),
   ],
   message: 'A feature imports only its FEATURE_DEPENDENCIES, through their index.ts.',
 }));
@@ -118,8 +121,8 @@ module.exports = defineConfig(
         {
           patterns: [
             {
-              regex: '^(@?react|@?expo|@shared/(components|hooks))',
-              message: 'Domain modules import neither React nor Expo.',
+              regex: '^(@?react|@?expo|@shared/(components|hooks)|@features/pieces$)',
+              message: 'Domain modules import neither React nor Expo; use @features/pieces/domain.',
             },
           ],
         },

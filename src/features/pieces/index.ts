@@ -5,13 +5,7 @@ export { PieceBadges } from './components/piece-badges';
 export { PieceLink, type PieceRowProps } from './components/piece-link';
 export { PieceRow } from './components/piece-row';
 export { PieceRowsCard } from './components/piece-rows-card';
-export {
-  PanelCaption,
-  type PanelCaptionProps,
-  PanelRow,
-  PanelStat,
-  ResultPanel,
-} from './components/result-panel';
+export { PanelCaption, PanelRow, PanelStat, ResultPanel } from './components/result-panel';
 export type { FilterTotals } from './data/filter-queries';
 export { clearPersonalBestAnnouncement, recordSave, useLastSave } from './data/last-save-store';
 export { resetListFilter, updateListFilter, useListFilter } from './data/list-filter-store';

@@ -1,4 +1,4 @@
-import { parseDistance } from '@features/pieces';
+import { parseDistance } from '@features/pieces/domain';
 import type { OffsetTimestamp } from '@shared/utils';
 
 import { parseSeconds, parseWholeNumber } from './numbers';

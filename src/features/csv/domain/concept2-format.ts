@@ -1,4 +1,4 @@
-import { findPresetKey, isWithinLimit, type Limit, LIMITS } from '@features/pieces';
+import { findPresetKey, isWithinLimit, type Limit, LIMITS } from '@features/pieces/domain';
 
 import { createOffsetTimestampType, METRES, SECONDS, TEXT } from './cell-types';
 import { convertWorkout } from './concept2-workout';

@@ -10,7 +10,7 @@ import {
   sumWorkDistanceM,
   sumWorkDurationTenths,
   TENTHS_PER_SECOND,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import { parseWork } from './interval-notation';
 import { findIntervalRowError } from './piece-validation';

@@ -1,4 +1,4 @@
-import { formatTitle, type Piece } from '@features/pieces';
+import { formatTitle, type Piece } from '@features/pieces/domain';
 import { getLocalDate } from '@shared/utils';
 
 import type { ImportFile, UnusableRow } from './read-import-file';

@@ -4,7 +4,7 @@ import {
   type IntervalRow,
   PIECE_KINDS,
   type PieceResult,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import {
   BOOLEAN,

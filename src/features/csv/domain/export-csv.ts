@@ -7,7 +7,7 @@ import {
   holdsPersonalBest,
   type PersonalBest,
   type Piece,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import { FORMULA_PATTERN } from './formula-escaping';
 import { formatIntervals, formatStrokeRates } from './interval-notation';

@@ -1,4 +1,4 @@
-import type { Piece } from '@features/pieces';
+import type { Piece } from '@features/pieces/domain';
 
 import type { TableRow } from './table-row';
 import type { DateOrder } from './timestamps';

@@ -1,4 +1,4 @@
-import { getTotalDistance, type Piece } from '@features/pieces';
+import { getTotalDistance, type Piece } from '@features/pieces/domain';
 import { formatCount, formatDate, getLocalDate } from '@shared/utils';
 
 import { type ImportPlan, listNewPieces } from './plan-import';

@@ -5,7 +5,7 @@ import {
   parseClockTime,
   parseDistance,
   TENTHS_PER_SECOND,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import { parseSeconds, parseWholeNumber } from './numbers';
 

@@ -1,4 +1,4 @@
-import { parseDistance, TENTHS_PER_SECOND } from '@features/pieces';
+import { parseDistance, TENTHS_PER_SECOND } from '@features/pieces/domain';
 
 const DECIMAL_PATTERN = /^(.*?\d)(?:[.,](\d+))?(e[+-]?\d+)?$/i;
 const MAX_NUMBER_LENGTH = 32;

@@ -11,7 +11,7 @@ import {
   type PieceMeasurements,
   sumWorkDistanceM,
   sumWorkDurationTenths,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 // Each function returns the reason that the import preview shows, or null if the value is valid.
 

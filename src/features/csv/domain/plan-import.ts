@@ -1,5 +1,5 @@
 import type { PickedFile } from '@core/services';
-import type { Piece } from '@features/pieces';
+import type { Piece } from '@features/pieces/domain';
 
 import { createPieceIndex, matchFile } from './duplicates';
 import { getImportErrorMessage } from './import-error';

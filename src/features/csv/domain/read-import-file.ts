@@ -1,6 +1,6 @@
 import { logError } from '@core/logging';
 import type { PickedFile } from '@core/services';
-import type { Piece } from '@features/pieces';
+import type { Piece } from '@features/pieces/domain';
 
 import { getImportErrorMessage, ImportError } from './import-error';
 import type { ImportFormat, RowContent, RowContext } from './import-format';

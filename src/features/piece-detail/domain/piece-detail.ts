@@ -3,10 +3,10 @@ import {
   formatComparison,
   formatPersonalBestMargin,
   getPreset,
-  type PanelCaptionProps,
   type PersonalBest,
   type Piece,
-} from '@features/pieces';
+  type ResultCaption,
+} from '@features/pieces/domain';
 import { formatShortDate } from '@shared/utils';
 
 export interface PieceDetail {
@@ -19,7 +19,7 @@ export interface PieceDetail {
 export function describePersonalBestStatus({
   piece,
   personalBestHistory,
-}: PieceDetail): PanelCaptionProps | null {
+}: PieceDetail): ResultCaption | null {
   if (piece.isSample) {
     return { text: 'Sample · never counts as a PB', isPersonalBest: false };
   }

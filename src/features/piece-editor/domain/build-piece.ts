@@ -1,4 +1,4 @@
-import { findPresetKey, type Piece } from '@features/pieces';
+import { findPresetKey, type Piece } from '@features/pieces/domain';
 
 import type { ParsedForm } from './parsed-form';
 import { derivePieceDraft, getMeasurements } from './piece-draft';

@@ -1,4 +1,4 @@
-import { isWithinLimit, LIMITS } from '@features/pieces';
+import { isWithinLimit, LIMITS } from '@features/pieces/domain';
 
 import { FIELD_FORMATS, getFieldFormat, parseField } from './field-formats';
 import { type FieldName, type FormValues, getFieldText, isRowField } from './form-values';

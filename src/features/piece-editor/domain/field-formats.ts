@@ -10,7 +10,7 @@ import {
   parseTotalTime,
   punctuateSplit,
   punctuateTotalTime,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import {
   type FieldName,

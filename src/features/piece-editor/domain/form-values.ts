@@ -1,4 +1,4 @@
-import type { FeelTag, PieceKind } from '@features/pieces';
+import type { FeelTag, PieceKind } from '@features/pieces/domain';
 import type { OffsetTimestamp } from '@shared/utils';
 
 export type WorkUnit = 'distance' | 'time';

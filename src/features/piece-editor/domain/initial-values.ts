@@ -4,7 +4,7 @@ import {
   formatTime,
   type IntervalRow,
   type Piece,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 import { createOffsetTimestamp } from '@shared/utils';
 
 import { type FormValues, isFieldActive, type RowValues } from './form-values';

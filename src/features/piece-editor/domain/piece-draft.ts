@@ -8,7 +8,7 @@ import {
   type PieceMeasurements,
   sumWorkDistanceM,
   sumWorkDurationTenths,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import type { ParsedForm, ParsedRow } from './parsed-form';
 

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { LIMITS, MAX_NOTES_LENGTH, type Piece } from '@features/pieces';
+import { LIMITS, MAX_NOTES_LENGTH, type Piece } from '@features/pieces/domain';
 import { groupThousands } from '@shared/utils';
 
 import {

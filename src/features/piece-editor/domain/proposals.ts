@@ -1,4 +1,9 @@
-import { ESTIMATE_PREFIX, formatTime, getTotalDistance, getTotalDuration } from '@features/pieces';
+import {
+  ESTIMATE_PREFIX,
+  formatTime,
+  getTotalDistance,
+  getTotalDuration,
+} from '@features/pieces/domain';
 
 import type { FieldName } from './form-values';
 import { getMeasurements, type PieceDraft } from './piece-draft';

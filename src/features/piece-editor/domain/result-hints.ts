@@ -5,10 +5,10 @@ import {
   formatDistance,
   formatTime,
   getPreset,
-  type PanelCaptionProps,
   type PersonalBest,
   type Piece,
-} from '@features/pieces';
+  type ResultCaption,
+} from '@features/pieces/domain';
 
 import { getMeasurements, type PieceDraft } from './piece-draft';
 
@@ -31,7 +31,7 @@ export function compareWithPersonalBest(
   draft: PieceDraft,
   personalBests: PersonalBest[],
   editedPiece: Piece | null,
-): PanelCaptionProps | null {
+): ResultCaption | null {
   const result = getMeasurements(draft);
   const presetKey = findPresetKey(draft);
   if (!result || presetKey === null || editedPiece?.isSample) {

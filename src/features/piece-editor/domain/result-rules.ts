@@ -1,4 +1,4 @@
-import { isWithinLimit, LIMITS } from '@features/pieces';
+import { isWithinLimit, LIMITS } from '@features/pieces/domain';
 
 import { type FormValues, getTargetUnit, isBlank, isFieldActive } from './form-values';
 import { getMeasurements, hasImpossibleTotals, type PieceDraft } from './piece-draft';

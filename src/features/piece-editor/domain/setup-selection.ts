@@ -4,7 +4,7 @@ import {
   formatRepeatedRows,
   type PieceKind,
   type Preset,
-} from '@features/pieces';
+} from '@features/pieces/domain';
 
 import { type FormValues, hasTypedResult } from './form-values';
 import { formatReps } from './interval-builder';

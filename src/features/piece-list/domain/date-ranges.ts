@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import isoWeek from 'dayjs/plugin/isoWeek';
 
-import type { ListFilter } from '@features/pieces';
+import type { ListFilter } from '@features/pieces/domain';
 import { LOCAL_DATE_FORMAT, type LocalDate } from '@shared/utils';
 
 dayjs.extend(isoWeek);

@@ -1,4 +1,4 @@
-import { isWithinLimit, LIMITS, type ListFilter, parseInteger } from '@features/pieces';
+import { isWithinLimit, LIMITS, type ListFilter, parseInteger } from '@features/pieces/domain';
 
 export interface DragRangeTexts {
   dragMin: string;

@@ -1,4 +1,4 @@
-import { type DistanceBand, FEEL_LABELS, type ListFilter } from '@features/pieces';
+import { type DistanceBand, FEEL_LABELS, type ListFilter } from '@features/pieces/domain';
 import { formatShortDate, getToday } from '@shared/utils';
 
 import { isSameRange, listQuickRanges } from './date-ranges';

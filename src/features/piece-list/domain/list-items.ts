@@ -1,4 +1,4 @@
-import type { Piece } from '@features/pieces';
+import type { Piece } from '@features/pieces/domain';
 import { formatRecordedTime } from '@shared/utils';
 
 export type ListItem =

@@ -5,6 +5,8 @@ import { View, type ViewProps } from 'react-native';
 import { Card, Icon, Text } from '@shared/components';
 import { mergeClassNames } from '@shared/utils';
 
+import type { ResultCaption } from '../domain';
+
 /** The dark panel that echoes the erg's monitor. Its 1 px gaps draw the rules between cells. */
 export function ResultPanel({ className, ...props }: ViewProps): ReactElement {
   return (
@@ -43,12 +45,7 @@ export function PanelStat({ label, value, className }: PanelStatProps): ReactEle
   );
 }
 
-export interface PanelCaptionProps {
-  text: string;
-  isPersonalBest: boolean;
-}
-
-export function PanelCaption({ text, isPersonalBest }: PanelCaptionProps): ReactElement {
+export function PanelCaption({ text, isPersonalBest }: ResultCaption): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       {isPersonalBest && <Icon source={Trophy} color="gold" size={16} />}

@@ -7,6 +7,12 @@ export interface ResultComparison {
   improvement: number;
 }
 
+/** A line of text about a result. `isPersonalBest` gives it the gold style. */
+export interface ResultCaption {
+  text: string;
+  isPersonalBest: boolean;
+}
+
 /** Compares two results of one setup: by total when both have one, otherwise by split. */
 export function compareResults(result: PieceResult, baseline: PieceResult): ResultComparison {
   if (

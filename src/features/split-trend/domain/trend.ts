@@ -1,4 +1,4 @@
-import type { Piece } from '@features/pieces';
+import type { Piece } from '@features/pieces/domain';
 
 export const MIN_TREND_PIECE_COUNT = 2;
 export const MAX_TREND_PIECE_COUNT = 12;
