@@ -8,6 +8,11 @@ body {
   margin: 0 auto;
 }
 
+/* With overflow: hidden, focusing a control while a sheet slides in scrolls the sheet out of position. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}
+
 /* A native header insets its buttons; React Navigation's web header does not. */
 [data-testid='header-button'] {
   margin: 0 8px !important;

@@ -29,8 +29,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Text variant="heading" role="heading" className="mt-4 max-w-[280px] text-center">
         {title}
       </Text>
-      <Text className="mb-5 mt-2 max-w-[300px] text-center text-muted">{message}</Text>
-      {action}
+      <Text className="mt-2 max-w-[300px] text-center text-muted">{message}</Text>
+      {action && <View className="mt-5">{action}</View>}
     </View>
   );
 }

@@ -92,7 +92,7 @@ export function Sheet({
         >
           <View className="px-4 pb-2 pt-5">
             <View className="mb-1 min-h-11 flex-row items-center justify-between gap-3">
-              <Text variant="heading" role="heading" className="shrink">
+              <Text variant="heading" role="heading" className="shrink py-1.5">
                 {title}
               </Text>
               {headerAction}

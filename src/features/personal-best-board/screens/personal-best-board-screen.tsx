@@ -37,7 +37,9 @@ export function PersonalBestBoardScreen(): ReactElement {
 
   if (isError || !data) {
     return (
-      <ScrollScreen title={TITLE}>{isError && <ReadErrorState onRetry={refetch} />}</ScrollScreen>
+      <ScrollScreen title={TITLE} scrollViewRef={scrollViewRef}>
+        {isError && <ReadErrorState onRetry={refetch} />}
+      </ScrollScreen>
     );
   }
 
@@ -56,6 +58,11 @@ export function PersonalBestBoardScreen(): ReactElement {
           <View className="pt-3">
             <PersonalBestBanner personalBest={announcedBest} />
           </View>
+        )}
+        {personalBests.length === 0 && (
+          <Text className="px-1 pt-3 text-muted">
+            {"Log any of these to set your first PB. Samples don't count."}
+          </Text>
         )}
         <BoardSection title="Distance" presets={DISTANCE_PRESETS} {...sectionProps} />
         <BoardSection title="Time" presets={TIME_PRESETS} {...sectionProps} />

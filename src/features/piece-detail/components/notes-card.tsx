@@ -31,7 +31,12 @@ export function NotesCard({ piece }: { piece: Piece }): ReactElement {
     <ListCard className="mt-3">
       {(piece.feelTag !== null || hasNotes) && (
         <View className="gap-2 px-4 py-3.5">
-          {piece.feelTag && <FeelChip feelTag={piece.feelTag} className="self-start" />}
+          {piece.feelTag && (
+            <View accessible className="flex-row items-center gap-2.5">
+              <Text variant="label">Feel</Text>
+              <FeelChip feelTag={piece.feelTag} />
+            </View>
+          )}
           {hasNotes && (
             <Text selectable className="leading-[22px]">
               {piece.notes}

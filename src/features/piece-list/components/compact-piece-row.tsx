@@ -1,65 +1,74 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type TextProps, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@core/theme';
 import {
   FeelChip,
-  formatTitle,
   MISSING_VALUE,
-  PieceBadges,
   PieceLink,
   type PieceRowProps,
+  PieceTitle,
   useSplitFormatter,
 } from '@features/pieces';
 import { Text } from '@shared/components';
 import { useIsNarrowLayout } from '@shared/hooks';
 import { formatRecordedTime, isInCurrentYear, mergeClassNames } from '@shared/utils';
 
+const COLUMN_WIDTHS = { date: 42, split: 48, rate: 25, drag: 28, feel: 52 };
+/** The fixed columns and a legible title, at the default text size. */
+const MIN_TABLE_WIDTH = 305;
+
 interface TableLayout {
   rowClassName: string;
-  columns: Record<'date' | 'split' | 'rate' | 'drag' | 'feel', Pick<ViewStyle, 'width'>>;
+  /** The user's text scale, limited to what the window's width can hold. */
+  scale: number;
 }
 
-/** Fixed columns grow with the user's text size; the title takes the remaining width. */
 function useTableLayout(): TableLayout {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FIXED_LAYOUT_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
 
   return {
     rowClassName: useIsNarrowLayout() ? 'gap-1 px-2' : 'gap-1.5 px-4',
-    columns: {
-      date: { width: 42 * scale },
-      split: { width: 48 * scale },
-      rate: { width: 25 * scale },
-      drag: { width: 28 * scale },
-      feel: { width: 52 * scale },
-    },
+    scale: Math.max(1, Math.min(fontScale, MAX_FIXED_LAYOUT_FONT_SCALE, width / MIN_TABLE_WIDTH)),
   };
 }
 
+function getColumnProps(column: keyof typeof COLUMN_WIDTHS, scale: number): TextProps {
+  return { maxFontSizeMultiplier: scale, style: { width: COLUMN_WIDTHS[column] * scale } };
+}
+
 export function CompactColumnHeadings(): ReactElement {
-  const { rowClassName, columns } = useTableLayout();
+  const { rowClassName, scale } = useTableLayout();
 
   return (
     <View
       aria-hidden
       className={mergeClassNames('flex-row border-b border-border pb-1.5 pt-2.5', rowClassName)}
     >
-      <Text variant="caption" className="text-[12px]" style={columns.date}>
+      <Text variant="caption" className="text-[12px]" {...getColumnProps('date', scale)}>
         Date
       </Text>
-      <Text variant="caption" className="flex-1 text-[12px]">
+      <Text variant="caption" className="flex-1 text-[12px]" maxFontSizeMultiplier={scale}>
         Piece
       </Text>
-      <Text variant="caption" className="text-right text-[12px]" style={columns.split}>
+      <Text
+        variant="caption"
+        className="text-right text-[12px]"
+        {...getColumnProps('split', scale)}
+      >
         /500 m
       </Text>
-      <Text variant="caption" className="text-right text-[12px]" style={columns.rate}>
+      <Text variant="caption" className="text-right text-[12px]" {...getColumnProps('rate', scale)}>
         spm
       </Text>
-      <Text variant="caption" className="text-right text-[12px]" style={columns.drag}>
+      <Text variant="caption" className="text-right text-[12px]" {...getColumnProps('drag', scale)}>
         Drag
       </Text>
-      <Text variant="caption" className="text-center text-[12px]" style={columns.feel}>
+      <Text
+        variant="caption"
+        className="text-center text-[12px]"
+        {...getColumnProps('feel', scale)}
+      >
         Feel
       </Text>
     </View>
@@ -84,7 +93,7 @@ export const CompactPieceRow = memo(function CompactPieceRow({
   isYearHidden = false,
 }: PieceRowProps): ReactElement {
   const formatSplit = useSplitFormatter();
-  const { rowClassName, columns } = useTableLayout();
+  const { rowClassName, scale } = useTableLayout();
   const datePattern =
     isYearHidden || isInCurrentYear(piece.performedAt) ? 'D MMM' : 'D MMM[\n]YYYY';
 
@@ -92,27 +101,39 @@ export const CompactPieceRow = memo(function CompactPieceRow({
     <PieceLink
       piece={piece}
       isPersonalBest={isPersonalBest}
-      className={mergeClassNames('min-h-[45px] border-b border-border bg-card', rowClassName)}
+      className={mergeClassNames('min-h-[45px] border-b border-border bg-card py-1', rowClassName)}
     >
-      <Text variant="caption" className="text-[13px]" style={columns.date}>
+      <Text variant="caption" className="text-[13px]" {...getColumnProps('date', scale)}>
         {formatRecordedTime(piece.performedAt, datePattern)}
       </Text>
-      <View className="flex-1 flex-row items-center gap-1">
-        <Text variant="rowTitle" numberOfLines={1} className="shrink text-[17px]">
-          {formatTitle(piece)}
-        </Text>
-        <PieceBadges isPersonalBest={isPersonalBest} isSample={piece.isSample} />
-      </View>
-      <Text variant="rowTitle" className="text-right text-[18px]" style={columns.split}>
+      <PieceTitle
+        piece={piece}
+        isPersonalBest={isPersonalBest}
+        className="text-[17px]"
+        maxFontSizeMultiplier={scale}
+      />
+      <Text
+        variant="rowTitle"
+        className="text-right text-[18px]"
+        {...getColumnProps('split', scale)}
+      >
         {formatSplit(piece.splitTenths)}
       </Text>
-      <Text variant="rowTitle" className="text-right text-[15px] text-muted" style={columns.rate}>
+      <Text
+        variant="rowTitle"
+        className="text-right text-[15px] text-muted"
+        {...getColumnProps('rate', scale)}
+      >
         {piece.strokeRate ?? MISSING_VALUE}
       </Text>
-      <Text variant="rowTitle" className="text-right text-[15px] text-muted" style={columns.drag}>
+      <Text
+        variant="rowTitle"
+        className="text-right text-[15px] text-muted"
+        {...getColumnProps('drag', scale)}
+      >
         {piece.dragFactor ?? MISSING_VALUE}
       </Text>
-      <View style={columns.feel}>
+      <View style={{ width: COLUMN_WIDTHS.feel * scale }}>
         {piece.feelTag && <FeelChip feelTag={piece.feelTag} className="px-0" />}
       </View>
     </PieceLink>

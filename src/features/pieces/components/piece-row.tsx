@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Text } from '@shared/components';
 import { formatRecordedTime, isInCurrentYear } from '@shared/utils';
 
-import { formatTitle, MISSING_VALUE } from '../domain';
+import { MISSING_VALUE } from '../domain';
 import { useSplitFormatter } from '../hooks/use-split-formatter';
 import { FeelChip } from './feel-chip';
-import { PieceBadges } from './piece-badges';
 import { PieceLink, type PieceRowProps } from './piece-link';
+import { PieceTitle } from './piece-title';
 
 export const PieceRow = memo(function PieceRow({
   piece,
@@ -31,13 +31,8 @@ export const PieceRow = memo(function PieceRow({
       className="flex-col items-stretch gap-0.5 py-2.5"
     >
       <View className="flex-row items-center gap-2">
-        <Text variant="rowTitle" numberOfLines={2} className="shrink">
-          {formatTitle(piece)}
-        </Text>
-        <PieceBadges isPersonalBest={isPersonalBest} isSample={piece.isSample} />
-        <Text variant="heading" className="ml-auto">
-          {formatSplit(piece.splitTenths)}
-        </Text>
+        <PieceTitle piece={piece} isPersonalBest={isPersonalBest} />
+        <Text variant="heading">{formatSplit(piece.splitTenths)}</Text>
       </View>
       <View className="min-h-[22px] flex-row items-center justify-between gap-2">
         <Text variant="caption" className="shrink">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Card, Icon, Text } from '@shared/components';
+import { useIsNarrowLayout } from '@shared/hooks';
 import { mergeClassNames } from '@shared/utils';
 
 import type { ResultCaption } from '../domain';
@@ -28,6 +29,8 @@ interface PanelStatProps {
 }
 
 export function PanelStat({ label, value, className }: PanelStatProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View accessible className={mergeClassNames('flex-1 bg-panel py-2.5 pl-4 pr-1', className)}>
       <Text variant="label" numberOfLines={1} adjustsFontSizeToFit className="text-panel-muted">
@@ -37,7 +40,10 @@ export function PanelStat({ label, value, className }: PanelStatProps): ReactEle
         variant="rowTitle"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="text-[22px] text-panel-foreground"
+        className={mergeClassNames(
+          'text-panel-foreground',
+          isNarrow ? 'text-[18px]' : 'text-[22px]',
+        )}
       >
         {value}
       </Text>

@@ -6,6 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { calculateAverageSplitTenths, formatTime, LIMITS } from '@features/pieces';
 import { Button, Card, Text } from '@shared/components';
+import { useIsNarrowLayout } from '@shared/hooks';
+import { mergeClassNames } from '@shared/utils';
 
 import type { FormValues } from '../../domain/form-values';
 import { parseForm } from '../../domain/parsed-form';
@@ -36,13 +38,14 @@ function renderRow({ index }: SortableGridRenderItemInfo<string>): ReactElement 
 
 export function RowTable(): ReactElement {
   const editor = useEditor();
+  const isNarrow = useIsNarrowLayout();
   const { scrollViewRef } = useFormScroll();
   const rowKeys = useFormSelector(
     useShallow((values: FormValues) => values.rows.map((row) => String(row.key))),
   );
 
   return (
-    <Card className="pb-1 pt-3">
+    <Card className={mergeClassNames('pb-1 pt-3', isNarrow && '-mx-4 rounded-none border-x-0')}>
       <TableHeader />
       <Sortable.Grid
         data={rowKeys}
@@ -56,7 +59,7 @@ export function RowTable(): ReactElement {
         scrollableRef={scrollViewRef}
         onDragEnd={({ fromIndex, toIndex }) => reorderRow(editor, fromIndex, toIndex)}
       />
-      <View className="min-h-11 flex-row flex-wrap items-center justify-around gap-x-3 px-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-around gap-x-3 px-3">
         {rowKeys.length < LIMITS.rowCount.max ? (
           <AddRowButton />
         ) : (

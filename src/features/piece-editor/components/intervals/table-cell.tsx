@@ -58,7 +58,7 @@ export function TableCell({
         hitSlop={2}
         className={mergeClassNames(
           'h-10 text-center',
-          isNarrow ? 'text-[15px]' : 'text-[18px]',
+          isNarrow ? 'text-[16px]' : 'text-[18px]',
           isMuted && !isFocused ? 'text-muted' : 'text-foreground',
           isInvalid && 'text-error',
           suffix !== undefined && 'pr-3',

@@ -67,7 +67,8 @@ export function PanelField({
 }: PanelFieldProps): ReactElement {
   const editor = useEditor();
   const colors = useThemeColors();
-  const fontSize = FONT_SIZES[size][useIsNarrowLayout() ? 'narrow' : 'regular'];
+  const isNarrow = useIsNarrowLayout();
+  const fontSize = FONT_SIZES[size][isNarrow ? 'narrow' : 'regular'];
   const text = useFormSelector((values) => getDisplayedText(values, field));
   const isFocused = useIsFieldFocused(field);
   const isInvalid = useFieldError([field]) !== null;
@@ -87,8 +88,10 @@ export function PanelField({
         aria-hidden
         variant="label"
         numberOfLines={1}
+        adjustsFontSizeToFit
         className={mergeClassNames(
           'text-panel-muted',
+          isNarrow && 'text-[11px] tracking-[0.3px]',
           isFocused && 'text-accent',
           isInvalid && 'text-panel-error',
         )}
