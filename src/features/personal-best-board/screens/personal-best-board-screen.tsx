@@ -8,7 +8,7 @@ import {
   TIME_PRESETS,
   usePieceQuery,
 } from '@features/pieces';
-import { ReadErrorState, ScrollScreen } from '@shared/components';
+import { ReadErrorState, ScrollScreen, Text } from '@shared/components';
 
 import { BoardSection } from '../components/board-section';
 import { CandidatesSection } from '../components/candidates-section';
