@@ -43,30 +43,32 @@ export function Sheet({
   const colors = useThemeColors();
   const nativeSheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
-  const [isPresented, setIsPresented] = useState(false);
+  // A new object for each presentation, so a dismissal and a present in one batch still re-present.
+  const [presentation, setPresentation] = useState<object | null>(null);
+  const isPresented = presentation !== null;
 
   useImperativeHandle(ref, () => ({
     present(): void {
       Keyboard.dismiss();
-      setIsPresented(true);
+      setPresentation((currentPresentation) => currentPresentation ?? {});
     },
     async dismiss(): Promise<void> {
       if (isPresented) {
         await nativeSheetRef.current?.dismiss();
       }
-      setIsPresented(false);
+      setPresentation(null);
     },
   }));
 
   // Presents after the content has mounted, so the `auto` detent measures its final height.
   useEffect(() => {
-    if (isPresented) {
+    if (presentation) {
       nativeSheetRef.current?.present().catch((error: unknown) => {
         logError('TrueSheet.present failed', error);
-        setIsPresented(false);
+        setPresentation(null);
       });
     }
-  }, [isPresented]);
+  }, [presentation]);
 
   return (
     <TrueSheet
@@ -79,7 +81,7 @@ export function Sheet({
       accessibilityOptions={{ paneTitle: title }}
       dismissible={isDismissible}
       scrollableRef={scrollViewRef}
-      onDidDismiss={() => setIsPresented(false)}
+      onDidDismiss={() => setPresentation(null)}
       footer={
         isPresented && footer ? <View className="bg-card px-4 pb-4 pt-2">{footer}</View> : undefined
       }
