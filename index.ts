@@ -16,7 +16,8 @@ import { writeIosSnapshot } from './src/native/widget/ios-widget';
 
 registerRootComponent(
   createApp({
-    openDatabase: () => openDatabaseAsync(DATABASE_FILE_NAME),
+    // On Android, collecting one handle to a cached connection closes it for every other handle.
+    openDatabase: () => openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true }),
     writeWidgetSnapshot: Platform.OS === 'ios' ? writeIosSnapshot : writeAndroidSnapshot,
     fileSharing,
     pickCsvFiles,

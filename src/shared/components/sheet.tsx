@@ -74,6 +74,8 @@ export function Sheet({
     <TrueSheet
       ref={nativeSheetRef}
       detents={['auto']}
+      // Without this, tall content pushes the footer off the screen instead of scrolling.
+      style={{ flexShrink: 1 }}
       cornerRadius={28}
       backgroundColor={colors.card}
       backgroundStyle={{ backgroundColor: colors.card }}

@@ -16,7 +16,9 @@ export function Switch({ label, ...props }: SwitchProps): ReactElement {
 
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores aria-label, and on iOS aligns itself to flex-start.
+      accessibilityLabel={label}
+      style={{ alignSelf: 'center' }}
       thumbColor={THUMB_COLOR}
       trackColor={{ false: colors['panel-muted'], true: colors.accent }}
       {...props}

@@ -1,5 +1,11 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MAX_FIXED_LAYOUT_FONT_SCALE, TABULAR_NUMERALS, useThemeColors } from '@core/theme';
 import { mergeClassNames } from '@shared/utils';
@@ -39,6 +45,14 @@ export function NumericInput({
     return keepInputVisible(inputRef.current);
   }, [isFocused, displayedText, keepInputVisible]);
 
+  function handleFocus(): void {
+    focusField(editor, field);
+    if (Platform.OS === 'android') {
+      // inputMode="none" does not hide a keyboard that the notes field has opened.
+      void KeyboardController.dismiss({ keepFocus: true });
+    }
+  }
+
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (event.nativeEvent.key === 'Backspace' && displayedText === '') {
       event.preventDefault();
@@ -59,7 +73,7 @@ export function NumericInput({
       maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
       className={mergeClassNames('w-full p-0 font-display outline-none', className)}
       style={[TABULAR_NUMERALS, style]}
-      onFocus={() => focusField(editor, field)}
+      onFocus={handleFocus}
       onChangeText={(text) =>
         editField(
           editor,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useThemeColors } from '@core/theme';
 import { Text } from '@shared/components';
@@ -56,6 +56,10 @@ export function TableCell({
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         hitSlop={2}
+        // On Android, a drag that starts on a centered single-line input cannot scroll the form.
+        multiline={Platform.OS === 'android'}
+        numberOfLines={1}
+        textAlignVertical="center"
         className={mergeClassNames(
           'h-10 text-center',
           isNarrow ? 'text-[16px]' : 'text-[18px]',
