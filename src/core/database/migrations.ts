@@ -23,14 +23,25 @@ const CREATE_INITIAL_SCHEMA = `
     notes TEXT NOT NULL
   ) STRICT;
 
+  -- Each sort index includes the filter columns, so a scan skips pieces without reading them.
   CREATE INDEX pieces_by_date ON pieces (
     performed_at_ms, created_at, id, local_date, total_distance_m, drag_factor, feel_tag
   );
-  CREATE INDEX pieces_by_split ON pieces (split_tenths, performed_at_ms);
-  CREATE INDEX pieces_by_drag_ascending ON pieces (drag_factor, performed_at_ms DESC);
-  CREATE INDEX pieces_by_drag_descending ON pieces (drag_factor DESC, performed_at_ms DESC);
+  CREATE INDEX pieces_by_split ON pieces (
+    split_tenths, performed_at_ms, local_date, total_distance_m, drag_factor, feel_tag
+  );
+  CREATE INDEX pieces_by_drag_ascending ON pieces (
+    drag_factor, performed_at_ms DESC, local_date, total_distance_m, feel_tag
+  );
+  CREATE INDEX pieces_by_drag_descending ON pieces (
+    drag_factor DESC, performed_at_ms DESC, local_date, total_distance_m, feel_tag
+  );
   CREATE INDEX pieces_by_setup ON pieces (
-    is_sample, setup_key, performed_at_ms, created_at, id, preset_key
+    is_sample, setup_key, performed_at_ms, created_at, id,
+    kind, performed_at, distance_m, duration_tenths, split_tenths
+  );
+  CREATE INDEX pieces_by_preset ON pieces (
+    is_sample, preset_key, setup_key, performed_at_ms
   );
   CREATE INDEX pieces_by_candidate ON pieces (pb_candidate, is_sample, performed_at_ms)
     WHERE pb_candidate = 1;

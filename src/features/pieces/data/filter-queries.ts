@@ -15,6 +15,16 @@ export interface FilterTotals {
   matchDistanceM: number;
 }
 
+/** Each order matches an index, so a page is read without sorting the whole log. */
+const SORT_ORDERS: Record<ListFilter['sort'], Record<ListFilter['sortDir'], string>> = {
+  date: { asc: OLDEST_FIRST, desc: NEWEST_FIRST },
+  split: { asc: `split_tenths, ${OLDEST_FIRST}`, desc: `split_tenths DESC, ${NEWEST_FIRST}` },
+  drag: {
+    asc: `drag_factor NULLS LAST, ${NEWEST_FIRST}`,
+    desc: `drag_factor DESC NULLS LAST, ${NEWEST_FIRST}`,
+  },
+};
+
 function buildCondition(filter: ListFilter): { sql: string; parameters: SqlValue[] } {
   const band = filter.band && DISTANCE_BANDS[filter.band];
   const bounds: [comparison: string, bound: SqlValue][] = [
@@ -42,21 +52,13 @@ function buildCondition(filter: ListFilter): { sql: string; parameters: SqlValue
   return { sql: terms.join(' AND '), parameters };
 }
 
-function buildOrder({ sort, sortDir }: ListFilter): string {
-  if (sort === 'date') {
-    return sortDir === 'asc' ? OLDEST_FIRST : NEWEST_FIRST;
-  }
-  const columnName = sort === 'split' ? 'split_tenths' : 'drag_factor';
-  return `${columnName} ${sortDir === 'asc' ? 'ASC' : 'DESC'} NULLS LAST, ${NEWEST_FIRST}`;
-}
-
 export function listFilteredPieces(
   connection: SqlConnection,
   filter: ListFilter,
   { offset, limit }: PageRange,
 ): Promise<Piece[]> {
   const condition = buildCondition(filter);
-  const order = buildOrder(filter);
+  const order = SORT_ORDERS[filter.sort][filter.sortDir];
   // The subquery selects the page first, so interval rows are read for that page only.
   return selectPieces(
     connection,

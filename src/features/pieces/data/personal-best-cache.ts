@@ -1,4 +1,4 @@
-import { insertRecords, type SqlConnection } from '@core/database';
+import { insertRecords, type SqlConnection, type SqlValue } from '@core/database';
 
 import {
   findPersonalBestHistory,
@@ -12,14 +12,28 @@ import { OLDEST_FIRST } from './piece-records';
 
 type DatedResult = PieceResult & Pick<Piece, 'id' | 'performedAt'>;
 
-const SELECT_RESULTS = `
-  SELECT
-    id, kind,
-    performed_at AS performedAt,
-    distance_m AS distanceM,
-    duration_tenths AS durationTenths,
-    split_tenths AS splitTenths
-  FROM pieces`;
+/** Oldest first. Thousands of results transfer several times faster as one JSON value than as rows. */
+async function selectResults(
+  connection: SqlConnection,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<DatedResult[]> {
+  const [row] = await connection.getAllAsync<{ resultsJson: string }>(
+    `SELECT json_group_array(
+       json_object(
+         'id', id,
+         'kind', kind,
+         'performedAt', performed_at,
+         'distanceM', distance_m,
+         'durationTenths', duration_tenths,
+         'splitTenths', split_tenths
+       ) ORDER BY ${OLDEST_FIRST}
+     ) AS resultsJson
+     FROM pieces WHERE ${condition}`,
+    parameters,
+  );
+  return row ? JSON.parse(row.resultsJson) : [];
+}
 
 /**
  * A change cannot affect personal bests set before `changedFromMs`, so the cached history stands
@@ -30,16 +44,14 @@ async function recomputePreset(
   presetKey: PresetKey,
   changedFromMs: number,
 ): Promise<void> {
-  const earlierBests = await connection.getAllAsync<DatedResult>(
-    `${SELECT_RESULTS}
-     WHERE id IN (SELECT piece_id FROM personal_bests WHERE preset_key = ?) AND performed_at_ms < ?
-     ORDER BY ${OLDEST_FIRST}`,
+  const earlierBests = await selectResults(
+    connection,
+    'id IN (SELECT piece_id FROM personal_bests WHERE preset_key = ?) AND performed_at_ms < ?',
     [presetKey, changedFromMs],
   );
-  const laterResults = await connection.getAllAsync<DatedResult>(
-    `${SELECT_RESULTS}
-     WHERE is_sample = 0 AND setup_key = ? AND performed_at_ms >= ?
-     ORDER BY ${OLDEST_FIRST}`,
+  const laterResults = await selectResults(
+    connection,
+    'is_sample = 0 AND setup_key = ? AND performed_at_ms >= ?',
     [presetKey, changedFromMs],
   );
   const history = findPersonalBestHistory([...earlierBests, ...laterResults]);

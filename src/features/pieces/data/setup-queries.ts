@@ -20,7 +20,7 @@ export function listLatestPiecePerSetup(
        WITH recent_setups AS (
          SELECT setup_key FROM pieces
          WHERE is_sample = 0 AND preset_key IS ${isPreset ? 'NOT NULL' : 'NULL'}
-         GROUP BY setup_key
+         GROUP BY preset_key, setup_key
          HAVING COUNT(*) >= ?
          ORDER BY MAX(performed_at_ms) DESC
          LIMIT ?
