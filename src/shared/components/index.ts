@@ -16,5 +16,5 @@ export { Sheet, type SheetHandle } from './sheet';
 export { Stepper } from './stepper';
 export { Switch } from './switch';
 export { Text } from './text';
-export { SAVE_FAILED_MESSAGE, showErrorToast, showToast, ToastHost } from './toast';
+export { hideToast, SAVE_FAILED_MESSAGE, showErrorToast, showToast, ToastHost } from './toast';
 export { Touchable, TouchableRow } from './touchable';

@@ -9,24 +9,50 @@ import { create } from 'zustand';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 4500;
 
 export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
 
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Toast {
+  action?: ToastAction;
   message: string;
   isError: boolean;
 }
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export function showToast(message: string): void {
-  useToastStore.setState({ toast: { message, isError: false } });
+export function showToast(message: string, action?: ToastAction): void {
+  useToastStore.setState({ toast: { message, action, isError: false } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
 }
 
 export function showErrorToast(message: string): void {
   useToastStore.setState({ toast: { message, isError: true } });
+}
+
+function ToastButton({ label, onPress }: ToastAction): ReactElement {
+  function handlePress(): void {
+    hideToast();
+    onPress();
+  }
+
+  return (
+    <Touchable className="-my-3 -mr-2 h-11 justify-center px-2" onPress={handlePress}>
+      <Text variant="strong" className="font-body-bold text-accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** Shows the current toast above screens and sheets, at the top, clear of keypad and keyboard. */
@@ -39,7 +65,7 @@ export function ToastHost(): ReactElement | null {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
@@ -49,7 +75,14 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <TrueSheetOverlay>
-      <Animated.View entering={FadeInUp.duration(180)} style={{ pointerEvents: 'none' }}>
+      <Animated.View
+        entering={FadeInUp.duration(180)}
+        style={{
+          alignSelf: 'center',
+          maxWidth: '100%',
+          pointerEvents: toast.action ? 'auto' : 'none',
+        }}
+      >
         <View className="items-center px-4" style={{ paddingTop: insets.top + 8 }}>
           <View
             role="alert"
@@ -63,6 +96,7 @@ export function ToastHost(): ReactElement | null {
             <Text variant="strong" className="shrink text-panel-foreground">
               {toast.message}
             </Text>
+            {toast.action && <ToastButton {...toast.action} />}
           </View>
         </View>
       </Animated.View>

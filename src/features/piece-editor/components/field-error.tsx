@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ErrorMessage, type ErrorMessageProps } from '@shared/components';
 
-import type { FieldName } from '../domain/form-values';
+import type { ValidatedField } from '../domain/form-values';
 import { useFieldError } from '../hooks/use-editor';
 
 interface FieldErrorProps extends Omit<ErrorMessageProps, 'message'> {
-  fields: readonly (FieldName | 'notes')[];
+  fields: readonly ValidatedField[];
 }
 
 /** Shows the first error among `fields`. */

@@ -1,4 +1,5 @@
 import {
+  formatDuration,
   insertColons,
   isWithinLimit,
   type Limit,
@@ -10,6 +11,7 @@ import {
   parseTotalTime,
   punctuateSplit,
   punctuateTotalTime,
+  TENTHS_PER_SECOND,
 } from '@features/pieces/domain';
 
 import {
@@ -55,7 +57,7 @@ const DISTANCE_SYNTAX = {
 
 const DURATION_SYNTAX = {
   punctuateText: (text: string) =>
-    /^\d{1,2}$/.test(text) ? `:${text.padStart(2, '0')}` : insertColons(text),
+    /^\d{1,2}$/.test(text) ? formatDuration(Number(text) * TENTHS_PER_SECOND) : insertColons(text),
   parseText: parseDuration,
   syntaxHint: 'is m:ss, with seconds 00–59',
   fullDigitCount: 6,

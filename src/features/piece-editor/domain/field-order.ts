@@ -3,12 +3,11 @@ import {
   type FieldName,
   type FormValues,
   getFieldText,
+  getRowColumn,
   isBlank,
   isBuilderField,
   isFieldActive,
-  isRowField,
   listRowFields,
-  parseRowField,
   type PieceField,
   TARGET_FIELDS,
   TOTAL_FIELDS,
@@ -38,7 +37,7 @@ export function findUnfilledField(values: FormValues, fields: FieldName[]): Fiel
 
   function isUnfilled(field: FieldName): boolean {
     // A row's blank rest means 0:00.
-    const hasDefault = isRowField(field) && parseRowField(field).column === 'rest';
+    const hasDefault = getRowColumn(field) === 'rest';
     return isBlank(getFieldText(values, field)) && !hasDefault && !(field in proposals);
   }
 
@@ -56,6 +55,17 @@ export function findFirstUnfilledField(values: FormValues): FieldName | null {
 export function listFieldsAfter(values: FormValues, field: FieldName): FieldName[] {
   const fields = listFields(values);
   return fields.slice(fields.indexOf(field) + 1);
+}
+
+/** Returns the next unfilled field, or else the next typed value that is not a row's setup. */
+export function findNextField(values: FormValues, field: FieldName): FieldName | null {
+  function isTypedValue(candidate: FieldName): boolean {
+    const column = getRowColumn(candidate);
+    return column !== 'work' && column !== 'rest' && !isBlank(getFieldText(values, candidate));
+  }
+
+  const laterFields = listFieldsAfter(values, field);
+  return findUnfilledField(values, laterFields) ?? laterFields.find(isTypedValue) ?? null;
 }
 
 /** Prefers the nearest visited field, so going back passes over the fields that advancing skipped. */

@@ -15,6 +15,7 @@ export type PieceField = (typeof PIECE_FIELDS)[number];
 export type RowField = `rows.${number}.${RowColumn}`;
 /** The path of a field that the keypad edits. */
 export type FieldName = PieceField | BuilderField | RowField;
+export type ValidatedField = FieldName | 'notes' | 'performedAt';
 
 export interface RowValues extends Record<RowColumn, string> {
   /** Identifies the row while rows are reordered. */
@@ -64,6 +65,10 @@ export function parseRowField(name: RowField): { rowIndex: number; column: RowCo
   return { rowIndex: Number(indexText), column };
 }
 
+export function getRowColumn(name: FieldName): RowColumn | null {
+  return isRowField(name) ? parseRowField(name).column : null;
+}
+
 /** Returns an empty string for a row that was deleted but is still mounted. */
 export function getFieldText(values: FormValues, name: FieldName): string {
   if (!isRowField(name)) {
@@ -105,4 +110,8 @@ export function isFieldActive(values: FormValues, name: PieceField): boolean {
     default:
       return true;
   }
+}
+
+export function hasTypedTotal(values: FormValues): boolean {
+  return TOTAL_FIELDS.some((field) => isFieldActive(values, field) && !isBlank(values[field]));
 }

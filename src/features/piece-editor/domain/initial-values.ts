@@ -19,6 +19,11 @@ function formatOptional(
   return value === null ? '' : formatValue(value);
 }
 
+/** Formats a time as the keypad would type it, so Backspace and a new digit correct it. */
+function formatTimeDigits(tenths: number): string {
+  return formatTime(tenths).replace(/\D/g, '');
+}
+
 function formatRowSetup(row: IntervalRow): Pick<RowValues, 'unit' | 'work' | 'rest'> {
   const rest = formatDuration(row.restTenths);
   return row.workDurationTenths === null
@@ -30,7 +35,7 @@ function formatRow(row: IntervalRow, index: number): RowValues {
   return {
     ...formatRowSetup(row),
     key: index,
-    split: formatOptional(row.splitTenths, formatTime),
+    split: formatOptional(row.splitTenths, formatTimeDigits),
     rate: formatOptional(row.strokeRate),
   };
 }
@@ -82,7 +87,7 @@ export function createDuplicateValues(piece: Piece, defaultDrag: number): FormVa
   }
   // Without rows, a total is the only record of an interval piece's target.
   return distanceM === null
-    ? { ...values, totalTime: formatOptional(durationTenths, formatTime) }
+    ? { ...values, totalTime: formatOptional(durationTenths, formatTimeDigits) }
     : { ...values, totalDistance: String(distanceM) };
 }
 
@@ -92,7 +97,7 @@ export function createEditValues(piece: Piece, defaultDrag: number): FormValues 
   const values: FormValues = {
     ...setupValues,
     totalTime: isFieldActive(setupValues, 'totalTime')
-      ? formatOptional(piece.durationTenths, formatTime)
+      ? formatOptional(piece.durationTenths, formatTimeDigits)
       : '',
     totalDistance: isFieldActive(setupValues, 'totalDistance')
       ? formatOptional(piece.distanceM)
@@ -105,7 +110,7 @@ export function createEditValues(piece: Piece, defaultDrag: number): FormValues 
   };
 
   if (derivePieceDraft(parseForm(values)).splitTenths !== piece.splitTenths) {
-    values.split = formatTime(piece.splitTenths);
+    values.split = formatTimeDigits(piece.splitTenths);
   }
   // Derived again, because the average rate depends on the split.
   if (derivePieceDraft(parseForm(values)).strokeRate !== piece.strokeRate) {

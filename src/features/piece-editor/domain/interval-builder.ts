@@ -1,3 +1,5 @@
+import { LIMITS } from '@features/pieces/domain';
+
 import { FIELD_FORMATS, parseField, WORK_FORMATS } from './field-formats';
 import {
   type BuilderField,
@@ -6,6 +8,7 @@ import {
   isBlank,
   type RowValues,
 } from './form-values';
+import { parseRow } from './parsed-form';
 
 export function formatReps(rows: RowValues[]): string {
   return rows.length > 0 ? String(rows.length) : '';
@@ -15,11 +18,23 @@ function getFirstRowSetup(values: FormValues): Pick<RowValues, 'unit' | 'work' |
   return values.kind === 'interval' ? values : { unit: values.kind, work: '', rest: '' };
 }
 
+function getUnusedKey(rows: RowValues[]): number {
+  return Math.max(-1, ...rows.map((row) => row.key)) + 1;
+}
+
+/** Returns `rows` unchanged if they are at the limit. */
+export function insertRow(rows: RowValues[], row: RowValues, index: number): RowValues[] {
+  if (rows.length >= LIMITS.rowCount.max) {
+    return rows;
+  }
+  return [...rows.slice(0, index), { ...row, key: getUnusedKey(rows) }, ...rows.slice(index)];
+}
+
 /** Appends `count` rows that repeat the last row's work and rest. */
 export function appendRows(values: FormValues, count: number): RowValues[] {
   const { rows } = values;
   const { unit, work, rest } = rows.at(-1) ?? getFirstRowSetup(values);
-  const firstKey = Math.max(-1, ...rows.map((row) => row.key)) + 1;
+  const firstKey = getUnusedKey(rows);
   const newRows = Array.from({ length: count }, (_, index) => ({
     key: firstKey + index,
     unit,
@@ -44,16 +59,29 @@ function resizeRows(values: FormValues): RowValues[] {
   return rows.slice(0, Math.max(reps, rows.map(hasTypedResult).lastIndexOf(true) + 1));
 }
 
+/** True if rows have different values in `column`, as in a pyramid. The last rest is ignored. */
+export function hasIndividualValues(rows: RowValues[], column: 'work' | 'rest'): boolean {
+  const parsedRows = rows.map(parseRow);
+  const cellValues =
+    column === 'work'
+      ? parsedRows.map(({ unit, work }) => (work === null ? null : `${work} ${unit}`))
+      : parsedRows.slice(0, -1).map(({ rest }) => rest);
+  return new Set(cellValues.filter((value) => value !== null)).size > 1;
+}
+
 function applyWork({ rows, unit, work }: FormValues): RowValues[] {
-  if (parseField(WORK_FORMATS[unit], work) === null) {
+  if (parseField(WORK_FORMATS[unit], work) === null || hasIndividualValues(rows, 'work')) {
     return rows.map((row) => (isBlank(row.work) ? { ...row, unit } : row));
   }
   return rows.map((row) => ({ ...row, unit, work }));
 }
 
 function applyRest({ rows, rest }: FormValues): RowValues[] {
-  const isValid = isBlank(rest) || parseField(FIELD_FORMATS.rest, rest) !== null;
-  return isValid ? rows.map((row) => ({ ...row, rest })) : rows;
+  if (!isBlank(rest) && parseField(FIELD_FORMATS.rest, rest) === null) {
+    return rows;
+  }
+  const keepsTypedRests = hasIndividualValues(rows, 'rest');
+  return rows.map((row) => (keepsTypedRests && !isBlank(row.rest) ? row : { ...row, rest }));
 }
 
 /** Returns the rows after a change to one builder field. The other columns keep their edits. */

@@ -17,7 +17,7 @@ export interface ParsedForm
   rows: ParsedRow[];
 }
 
-function parseRow({ unit, work, split, rate, rest }: RowValues): ParsedRow {
+export function parseRow({ unit, work, split, rate, rest }: RowValues): ParsedRow {
   return {
     unit,
     work: parseField(WORK_FORMATS[unit], work),

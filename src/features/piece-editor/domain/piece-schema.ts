@@ -76,6 +76,15 @@ function createNotesSchema(maxLength: number): Joi.Schema {
     );
 }
 
+/** A future time would put the piece after others that are logged later, and misorder the PBs. */
+function createPerformedAtSchema(editedPiece: Piece | null): Joi.Schema {
+  return Joi.string().custom((performedAt: string, helpers) =>
+    Date.parse(performedAt) <= Date.now() || performedAt === editedPiece?.performedAt
+      ? performedAt
+      : helpers.message({ custom: 'That time is in the future' }),
+  );
+}
+
 /** Creates the schema that validates `values` and converts them to integers. */
 export function createPieceSchema(
   values: FormValues,
@@ -94,6 +103,7 @@ export function createPieceSchema(
   };
 
   const schemas: Joi.SchemaMap = {
+    performedAt: createPerformedAtSchema(editedPiece),
     rows: ROWS_SCHEMA,
     notes: createNotesSchema(getMaxNotesLength(editedPiece)),
   };

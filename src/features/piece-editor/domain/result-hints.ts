@@ -1,4 +1,5 @@
 import {
+  calculateAverageSplitTenths,
   compareResults,
   findPresetKey,
   formatComparison,
@@ -13,6 +14,23 @@ import {
 import { getMeasurements, type PieceDraft } from './piece-draft';
 
 const SPLIT_TOLERANCE_TENTHS = 1;
+/** Wider, because the monitor truncates each row's split and distance. */
+const ROW_AVERAGE_TOLERANCE_TENTHS = 5;
+
+/** Also names the split that will be saved, when a typed value overrides the rows of a set. */
+export function formatRowAverage({ kind, intervalRows, splitTenths }: PieceDraft): string | null {
+  const averageTenths = calculateAverageSplitTenths(intervalRows);
+  if (averageTenths === null) {
+    return null;
+  }
+  const isOverridden =
+    kind === 'interval' &&
+    splitTenths !== null &&
+    Math.abs(splitTenths - averageTenths) > ROW_AVERAGE_TOLERANCE_TENTHS;
+  return isOverridden
+    ? `Rows average ${formatTime(averageTenths)}; saving ${formatTime(splitTenths)} from below`
+    : `Average ${formatTime(averageTenths)}`;
+}
 
 /** Returns a hint if the typed split differs from the split that time and distance yield. */
 export function formatSplitMismatch(draft: PieceDraft): string | null {
@@ -38,17 +56,19 @@ export function compareWithPersonalBest(
     return null;
   }
 
-  const personalBest = personalBests.find((best) => best.presetKey === presetKey);
-  const isEditingBest = editedPiece !== null && personalBest?.piece.id === editedPiece.id;
-  const baseline = isEditingBest ? personalBest.previousPiece : personalBest?.piece;
-  if (!baseline) {
+  const bestPiece = personalBests.find((best) => best.presetKey === presetKey)?.piece;
+  if (!bestPiece) {
     return { text: `Your first ${getPreset(presetKey).label} result`, isPersonalBest: true };
   }
 
-  const baselineName = isEditingBest ? 'your previous best' : 'your PB';
-  const comparison = compareResults(result, baseline);
+  const isEditingBest = bestPiece.id === editedPiece?.id;
+  const baselineName = isEditingBest ? 'the saved result' : 'your PB';
+  const comparison = compareResults(result, bestPiece);
   if (comparison.improvement === 0) {
-    return { text: `Equals ${baselineName}`, isPersonalBest: false };
+    return {
+      text: isEditingBest ? 'Your current PB' : 'Equals your PB',
+      isPersonalBest: isEditingBest,
+    };
   }
   if (comparison.measure === 'distance' && comparison.improvement < 0) {
     return {

@@ -1,6 +1,18 @@
-import { isWithinLimit, LIMITS } from '@features/pieces/domain';
+import {
+  calculateSplitTenths,
+  formatTime,
+  isWithinLimit,
+  LIMITS,
+  parseTotalTime,
+} from '@features/pieces/domain';
 
-import { type FormValues, getTargetUnit, isBlank, isFieldActive } from './form-values';
+import {
+  type FormValues,
+  getTargetUnit,
+  hasTypedTotal,
+  isBlank,
+  isFieldActive,
+} from './form-values';
 import { getMeasurements, hasImpossibleTotals, type PieceDraft } from './piece-draft';
 
 export interface ResultError {
@@ -30,6 +42,21 @@ function getTotalField(values: FormValues): 'totalTime' | 'totalDistance' {
   return isFieldActive(values, 'totalTime') ? 'totalTime' : 'totalDistance';
 }
 
+/** Recognizes "1930" typed for 19:30.0. No valid total time is a prefix of another. */
+function findMissingTenthsError(values: FormValues, { distanceM }: PieceDraft): ResultError | null {
+  const completedText = `${values.totalTime}0`;
+  const durationTenths = /^\d{2,}$/.test(completedText) ? parseTotalTime(completedText) : null;
+  if (durationTenths === null || distanceM === null || !isFieldActive(values, 'totalTime')) {
+    return null;
+  }
+  return isWithinLimit(calculateSplitTenths(durationTenths, distanceM), LIMITS.splitTenths)
+    ? {
+        field: 'totalTime',
+        message: `Add the tenths: ${completedText} is ${formatTime(durationTenths)}`,
+      }
+    : null;
+}
+
 function findImpossibleTotalError(values: FormValues, draft: PieceDraft): ResultError | null {
   if (!hasImpossibleTotals(draft)) {
     return null;
@@ -56,8 +83,7 @@ function findMissingResultError(values: FormValues, draft: PieceDraft): ResultEr
     return firstBlankField && blankFields.length > 1 ? { field: firstBlankField, message } : null;
   }
   // A typed result that is unusable has an error of its own, or an error in its target.
-  const hasTypedTotal = getTargetUnit(values) !== null && !isBlank(values[getTotalField(values)]);
-  if (!isBlank(values.split) || hasTypedTotal) {
+  if (!isBlank(values.split) || (getTargetUnit(values) !== null && hasTypedTotal(values))) {
     return null;
   }
   if (values.kind === 'interval') {
@@ -71,6 +97,9 @@ function findMissingResultError(values: FormValues, draft: PieceDraft): ResultEr
 export function findResultError(values: FormValues, draft: PieceDraft): ResultError | null {
   const workError = values.kind === 'interval' ? findIntervalWorkError(values, draft) : null;
   return (
-    workError ?? findImpossibleTotalError(values, draft) ?? findMissingResultError(values, draft)
+    workError ??
+    findMissingTenthsError(values, draft) ??
+    findImpossibleTotalError(values, draft) ??
+    findMissingResultError(values, draft)
   );
 }

@@ -21,8 +21,11 @@ export function applySetup(values: FormValues, selection: SetupSelection): FormV
   const keepsRows =
     (kind === 'interval' && values.kind === 'interval') || values.rows.some(hasTypedResult);
   const rows = keepsRows ? values.rows : [];
+  // The totals of a single piece would override the rows of a set, and the reverse.
+  const keepsTotals = (kind === 'interval') === (values.kind === 'interval');
   const changedValues = {
     ...values,
+    ...(!keepsTotals && { totalTime: '', totalDistance: '' }),
     kind,
     isTargetEditable: isCustom,
     rows,

@@ -6,11 +6,15 @@ export type TextChange =
 /** Longer than any valid value. */
 const MAX_TYPED_LENGTH = 11;
 
-/** Returns the character whose insertion turns `text` into `changedText`, if there is one. */
-function findInsertedCharacter(text: string, changedText: string): string | undefined {
-  return changedText
-    .split('')
-    .find((_, index) => changedText.slice(0, index) + changedText.slice(index + 1) === text);
+/** Returns the text whose insertion turns `text` into `changedText`, or an empty string. */
+function findInsertedText(text: string, changedText: string): string {
+  const insertedLength = Math.max(0, changedText.length - text.length);
+  for (let index = text.length; index >= 0; index -= 1) {
+    if (changedText.slice(0, index) + changedText.slice(index + insertedLength) === text) {
+      return changedText.slice(index, index + insertedLength);
+    }
+  }
+  return '';
 }
 
 /**
@@ -22,10 +26,13 @@ export function classifyTextChange(
   changedText: string,
   isFirstChange: boolean,
 ): TextChange {
-  const character = findInsertedCharacter(displayedText, changedText);
-  // The first key replaces the text wherever a tap left the caret.
-  if (character !== undefined && (isFirstChange || changedText.startsWith(displayedText))) {
-    return { type: 'append', character };
+  const insertedText = findInsertedText(displayedText, changedText);
+  // The first key or paste replaces the text wherever a tap left the caret.
+  if (isFirstChange && insertedText !== '') {
+    return { type: 'replace', text: insertedText };
+  }
+  if (insertedText.length === 1 && changedText.startsWith(displayedText)) {
+    return { type: 'append', character: insertedText };
   }
   if (changedText === displayedText.slice(0, -1)) {
     return { type: 'deleteLast' };

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Piece } from '@features/pieces';
 
 import { findFirstUnfilledField } from '../domain/field-order';
-import type { FieldName, FormValues } from '../domain/form-values';
+import type { FieldName, FormValues, ValidatedField } from '../domain/form-values';
 import { createFocusStore, createResolver, type Editor } from '../state/editor-state';
 import { getFieldError } from '../state/form-actions';
 
@@ -50,7 +50,7 @@ export function useFormSelector<Selection>(selector: (values: FormValues) => Sel
 }
 
 /** Returns the message of the first of `fields` that has an error. */
-export function useFieldError(fields: readonly (FieldName | 'notes')[]): string | null {
+export function useFieldError(fields: readonly ValidatedField[]): string | null {
   const editor = useEditor();
   return useFormSelector(
     () =>

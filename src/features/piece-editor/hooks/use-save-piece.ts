@@ -4,12 +4,13 @@ import { useRef } from 'react';
 import { logError } from '@core/logging';
 import { useServices } from '@core/services';
 import { type Piece, recordSave, usePieceMutation } from '@features/pieces';
+import { hideToast } from '@shared/components';
 
 import { buildPiece, type PieceMetadata } from '../domain/build-piece';
 import type { ParsedForm } from '../domain/parsed-form';
 import type { Editor } from '../state/editor-state';
 import { commitFocusedField, focusField } from '../state/focus-actions';
-import { listInvalidFields } from '../state/form-actions';
+import { getFieldError, listInvalidFields } from '../state/form-actions';
 
 function createMetadata(editedPiece: Piece | null): PieceMetadata {
   const now = new Date().toISOString();
@@ -36,6 +37,8 @@ export function useSavePiece(editor: Editor): { savePiece: () => Promise<void>; 
   function writePiece(validatedForm: ParsedForm): void {
     if (!hasStartedWriteRef.current) {
       hasStartedWriteRef.current = true;
+      // An Undo or an earlier failure no longer applies.
+      hideToast();
       mutate(validatedForm, {
         onError: () => {
           hasStartedWriteRef.current = false;
@@ -49,7 +52,7 @@ export function useSavePiece(editor: Editor): { savePiece: () => Promise<void>; 
     if (field) {
       focusField(editor, field);
     } else {
-      editor.form.setFocus('notes');
+      editor.form.setFocus(getFieldError(editor, 'notes') === null ? 'performedAt' : 'notes');
     }
   }
 

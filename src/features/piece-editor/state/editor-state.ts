@@ -13,6 +13,8 @@ interface FocusState {
   field: FieldName | null;
   /** True once `field` has changed since it gained focus. */
   isEdited: boolean;
+  /** True from an automatic advance to `field` until the next key. */
+  hasAutoAdvanced: boolean;
   visitedFields: Set<FieldName>;
 }
 
@@ -28,6 +30,7 @@ export function createFocusStore(field: FieldName | null): StoreApi<FocusState> 
   return createStore<FocusState>(() => ({
     field,
     isEdited: false,
+    hasAutoAdvanced: false,
     visitedFields: new Set(field ? [field] : []),
   }));
 }

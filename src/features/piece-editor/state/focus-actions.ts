@@ -1,7 +1,18 @@
 import { Keyboard } from 'react-native';
 
-import { findPreviousField, findUnfilledField, listFieldsAfter } from '../domain/field-order';
-import { type FieldName, getFieldText, isBlank, isBuilderField } from '../domain/form-values';
+import {
+  findNextField,
+  findPreviousField,
+  findUnfilledField,
+  listFieldsAfter,
+} from '../domain/field-order';
+import {
+  type FieldName,
+  getFieldText,
+  getRowColumn,
+  isBlank,
+  isBuilderField,
+} from '../domain/form-values';
 import type { Editor } from './editor-state';
 import { applyBuilder } from './form-actions';
 
@@ -11,7 +22,7 @@ export function commitFocusedField(editor: Editor): void {
   if (field !== null && isEdited && isBuilderField(field)) {
     applyBuilder(editor, field);
   }
-  editor.focusStore.setState({ isEdited: false });
+  editor.focusStore.setState({ isEdited: false, hasAutoAdvanced: false });
 }
 
 /** Moves the keypad to `nextField`, or hides it for null, and validates the field that it leaves. */
@@ -40,16 +51,23 @@ export function closeKeypad(editor: Editor): void {
 /** Stays on `field` if no later field is unfilled, which keeps the keypad's Save in reach. */
 export function advanceFromField(editor: Editor, field: FieldName): void {
   const values = editor.form.getValues();
-  focusField(editor, findUnfilledField(values, listFieldsAfter(values, field)) ?? field);
+  const nextField = findUnfilledField(values, listFieldsAfter(values, field));
+  if (nextField) {
+    focusField(editor, nextField);
+    editor.focusStore.setState({ hasAutoAdvanced: true });
+  }
 }
 
-/** Moves to the next unfilled field, or else the adjacent one. After the last, closes the keypad. */
+/** Closes the keypad after the last field. */
 export function focusNextField(editor: Editor): void {
+  const { field, hasAutoAdvanced } = editor.focusStore.getState();
   commitFocusedField(editor);
-  const { field } = editor.focusStore.getState();
-  const values = editor.form.getValues();
-  const laterFields = field ? listFieldsAfter(values, field) : [];
-  const nextField = findUnfilledField(values, laterFields) ?? laterFields[0];
+  // Next tapped out of habit after an automatic advance would shift every later value by one
+  // field. A row's rate is optional, so there Next is a deliberate skip.
+  if (field === null || (hasAutoAdvanced && getRowColumn(field) !== 'rate')) {
+    return;
+  }
+  const nextField = findNextField(editor.form.getValues(), field);
   if (nextField) {
     focusField(editor, nextField);
   } else {

@@ -1,11 +1,17 @@
 import { showToast } from '@shared/components';
 
 import { listFields } from '../domain/field-order';
-import type { BuilderField, FieldName, RowValues } from '../domain/form-values';
-import { applyBuilderField, formatReps } from '../domain/interval-builder';
+import {
+  type BuilderField,
+  type FieldName,
+  hasTypedTotal,
+  type RowValues,
+  type ValidatedField,
+} from '../domain/form-values';
+import { applyBuilderField, formatReps, hasIndividualValues } from '../domain/interval-builder';
 import type { Editor } from './editor-state';
 
-export function getFieldError({ form }: Editor, field: FieldName | 'notes'): string | null {
+export function getFieldError({ form }: Editor, field: ValidatedField): string | null {
   return form.getFieldState(field).error?.message ?? null;
 }
 
@@ -30,6 +36,11 @@ export function setFieldText(editor: Editor, field: FieldName, text: string): vo
 }
 
 export function setRows(editor: Editor, rows: RowValues[]): void {
+  const values = editor.form.getValues();
+  const isRowCountChanged = values.rows.length > 0 && rows.length !== values.rows.length;
+  if (values.kind === 'interval' && isRowCountChanged && hasTypedTotal(values)) {
+    showToast('The reps changed — check the total');
+  }
   // Errors are stored by row index, which this change can shift.
   editor.form.clearErrors('rows');
   editor.form.setValue('rows', rows);
@@ -44,6 +55,9 @@ export function applyBuilder(editor: Editor, field: BuilderField): void {
   }
   if (field === 'reps' && rows.length > Number(values.reps)) {
     showToast('Rows with results were kept');
+  }
+  if (field !== 'reps' && hasIndividualValues(values.rows, field)) {
+    showToast(`Each row kept its own ${field}`);
   }
   setRows(editor, rows);
 }

@@ -1,8 +1,15 @@
 import { LIMITS } from '@features/pieces';
+import { showToast } from '@shared/components';
 
 import { findFirstUnfilledField, findUnfilledField } from '../domain/field-order';
-import { isBlank, listRowFields, TOTAL_FIELDS } from '../domain/form-values';
-import { appendRows, moveRow } from '../domain/interval-builder';
+import {
+  hasTypedResult,
+  isBlank,
+  listRowFields,
+  type RowValues,
+  TOTAL_FIELDS,
+} from '../domain/form-values';
+import { appendRows, insertRow, moveRow } from '../domain/interval-builder';
 import { applySetup, type SetupSelection } from '../domain/setup-selection';
 import type { Editor } from './editor-state';
 import { closeKeypad, commitFocusedField, focusField } from './focus-actions';
@@ -17,12 +24,25 @@ export function addRow(editor: Editor): void {
 
 // Focus is stored by row index, so deleting or moving a row closes the keypad first.
 
+function restoreRow(editor: Editor, row: RowValues, rowIndex: number): void {
+  closeKeypad(editor);
+  setRows(editor, insertRow(editor.form.getValues('rows'), row, rowIndex));
+}
+
 export function deleteRow(editor: Editor, rowIndex: number): void {
   closeKeypad(editor);
+  const rows = editor.form.getValues('rows');
+  const deletedRow = rows[rowIndex];
   setRows(
     editor,
-    editor.form.getValues('rows').filter((_, index) => index !== rowIndex),
+    rows.filter((row) => row !== deletedRow),
   );
+  if (deletedRow && hasTypedResult(deletedRow)) {
+    showToast(`Row ${rowIndex + 1} deleted`, {
+      label: 'Undo',
+      onPress: () => restoreRow(editor, deletedRow, rowIndex),
+    });
+  }
 }
 
 export function reorderRow(editor: Editor, fromIndex: number, toIndex: number): void {

@@ -40,7 +40,7 @@ export function editField(editor: Editor, field: FieldName, change: TextChange):
     change,
     !focusStore.getState().isEdited,
   );
-  focusStore.setState({ isEdited: true });
+  focusStore.setState({ isEdited: true, hasAutoAdvanced: false });
 
   if (text.includes(':') && getWorkUnit(form.getValues(), field) === 'distance') {
     setWorkUnit(editor, field, 'time');
@@ -63,6 +63,10 @@ export function pressCharacterKey(editor: Editor, character: string): void {
 }
 
 export function pressBackspaceKey(editor: Editor): void {
+  if (editor.focusStore.getState().hasAutoAdvanced) {
+    // The last typed digit is in the previous field.
+    focusPreviousField(editor);
+  }
   const { field } = editor.focusStore.getState();
   if (field === null || getFieldText(editor.form.getValues(), field) === '') {
     focusPreviousField(editor);

@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -12,12 +12,18 @@ import {
   Text,
   Touchable,
 } from '@shared/components';
-import { formatRecordedTime, formatRelativeDate, getLocalDate } from '@shared/utils';
+import {
+  formatRecordedTime,
+  formatRelativeDate,
+  getLocalDate,
+  type LocalDate,
+} from '@shared/utils';
 
 import type { FieldName } from '../../domain/form-values';
 import { changeLocalTime } from '../../domain/performed-at';
 import { useEditor } from '../../hooks/use-editor';
 import { closeKeypad, focusField } from '../../state/focus-actions';
+import { FieldError } from '../field-error';
 import { TimePicker } from './time-picker';
 
 export function DateTimeField(): ReactElement {
@@ -30,11 +36,19 @@ export function DateTimeField(): ReactElement {
   const time = formatRecordedTime(performedAt, 'HH:mm');
   const label = `${formatRelativeDate(performedAt)}, ${time}`;
 
+  function changeDateTime(changedDate: LocalDate, changedTime: string): void {
+    field.onChange(changeLocalTime(performedAt, changedDate, changedTime));
+    void editor.form.trigger('performedAt');
+  }
+
   function openSheet(): void {
     interruptedFieldRef.current = editor.focusStore.getState().field;
     closeKeypad(editor);
     sheetRef.current?.present();
   }
+
+  // Save focuses the first invalid field, which for this field means opening its sheet.
+  useImperativeHandle(field.ref, () => ({ focus: openSheet }));
 
   async function closeSheet(): Promise<void> {
     await sheetRef.current?.dismiss();
@@ -60,18 +74,12 @@ export function DateTimeField(): ReactElement {
         footer={<Button label="Done" onPress={closeSheet} />}
       >
         <View className="gap-2">
-          <TimePicker
-            time={time}
-            onChange={(changedTime) =>
-              field.onChange(changeLocalTime(performedAt, date, changedTime))
-            }
-          />
+          <TimePicker time={time} onChange={(changedTime) => changeDateTime(date, changedTime)} />
+          <FieldError fields={['performedAt']} className="pt-0" />
           <MonthCalendar
             startDate={date}
             endDate={date}
-            onSelectDate={(changedDate) =>
-              field.onChange(changeLocalTime(performedAt, changedDate, time))
-            }
+            onSelectDate={(changedDate) => changeDateTime(changedDate, time)}
           />
         </View>
       </Sheet>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
 import { useShallow } from 'zustand/react/shallow';
 
-import { calculateAverageSplitTenths, formatTime, LIMITS } from '@features/pieces';
+import { LIMITS } from '@features/pieces';
 import { Button, Card, Text } from '@shared/components';
 import { useIsNarrowLayout } from '@shared/hooks';
 import { mergeClassNames } from '@shared/utils';
@@ -12,6 +12,7 @@ import { mergeClassNames } from '@shared/utils';
 import type { FormValues } from '../../domain/form-values';
 import { parseForm } from '../../domain/parsed-form';
 import { derivePieceDraft } from '../../domain/piece-draft';
+import { formatRowAverage } from '../../domain/result-hints';
 import { useEditor, useFormSelector } from '../../hooks/use-editor';
 import { addRow, reorderRow } from '../../state/structure-actions';
 import { useFormScroll } from '../form-scroll-view';
@@ -24,11 +25,11 @@ export function AddRowButton(): ReactElement {
 
 /** Repeats the average beside the last row, where the result panel is often out of view. */
 function RowAverage(): ReactElement | null {
-  const splitTenths = useFormSelector((values) =>
-    calculateAverageSplitTenths(derivePieceDraft(parseForm(values)).intervalRows),
-  );
-  return splitTenths === null ? null : (
-    <Text variant="strong">{`Average ${formatTime(splitTenths)}`}</Text>
+  const text = useFormSelector((values) => formatRowAverage(derivePieceDraft(parseForm(values))));
+  return text === null ? null : (
+    <Text variant="strong" className="py-2">
+      {text}
+    </Text>
   );
 }
 

@@ -21,6 +21,10 @@ export function RecentSetups({
     }),
   );
 
+  function formatLastResult(piece: Piece): string {
+    return `${formatRelativeDate(piece.performedAt)} · ${formatSplit(piece.splitTenths)}`;
+  }
+
   if (pieces.length === 0) {
     return null;
   }
@@ -31,14 +35,14 @@ export function RecentSetups({
         {pieces.map((piece) => (
           <TouchableRow
             key={piece.id}
-            aria-label={`${formatTitle(piece)}, row it again`}
+            aria-label={`${formatTitle(piece)}, ${formatLastResult(piece)}, row it again`}
             className="gap-1.5 pr-3"
             onPress={() => onSelect(piece)}
           >
             <Text variant="rowTitle" className="flex-1 text-[19px]">
               {formatTitle(piece)}
             </Text>
-            <Text variant="caption">{`${formatRelativeDate(piece.performedAt)} · ${formatSplit(piece.splitTenths)}`}</Text>
+            <Text variant="caption">{formatLastResult(piece)}</Text>
             <Icon source={ChevronRight} color="muted" size={18} />
           </TouchableRow>
         ))}
