@@ -89,7 +89,7 @@ export const EDITOR_STATES: AppStates = {
     expectedText: 'Drag 50–250',
   },
   'editor-error-result': {
-    navigate: (app) => typePiece(app, '2k', '420 Save'),
+    navigate: (app) => typePiece(app, '2k', '0:42 Save'),
     expectedText: /^Too fast/,
   },
   'editor-error-row': {
@@ -118,7 +118,7 @@ export const EDITOR_STATES: AppStates = {
     expectedText: 'Discard this piece?',
   },
   'editor-edit': {
-    navigate: (app) => app.pressButtons(/^2000 m, personal best/, 'Edit'),
+    navigate: (app) => app.pressButtons(/^2000 m, PB/, 'Edit'),
     expectedText: 'Edit piece',
   },
   'editor-sample-edit': {

@@ -21,23 +21,23 @@ test('the main flows work offline and request nothing from another origin', asyn
   await test.step('first piece', async () => {
     await app.logPiece('2k', '7000 30 Next 125');
     await expect(app.getText('New PB for 2k')).toBeVisible();
-    await expectBoardRow(/^2k, newest, 7:00.0/);
+    await expectBoardRow(/^2k, new, 7:00.0/);
   });
 
   await test.step('better piece', async () => {
     await app.logPiece('2k', '6550 31');
-    await expectBoardRow(/^2k, newest, 6:55.0.*Previous 7:00.0/);
+    await expectBoardRow(/^2k, new, 6:55.0.*Previous 7:00.0/);
   });
 
   await test.step('worse piece', async () => {
     await app.logPiece('2k', '7100 28');
     await expect(app.getText('New PB for 2k')).toBeHidden();
-    await expectBoardRow(/^2k, newest, 6:55.0/);
+    await expectBoardRow(/^2k, new, 6:55.0/);
   });
 
   await test.step('deleting the personal best', async () => {
-    await app.pressButtons(/split 1:43.7/, 'Delete', 'Delete piece');
-    await expectBoardRow(/^2k, newest, 7:00.0/);
+    await app.pressButtons(/, 1:43.7 /, 'Delete', 'Delete piece');
+    await expectBoardRow(/^2k, new, 7:00.0/);
   });
 
   await test.step('invalid drag', async () => {

@@ -13,7 +13,7 @@ test('a logged piece survives a reload, with no console error', async ({ app, pa
 
   await page.reload();
 
-  await expect(app.getControl('button', /^2000 m, personal best, .* split 1:45.0/)).toBeVisible();
+  await expect(app.getControl('button', /^2000 m, PB, 1:45.0/)).toBeVisible();
   expect(errors).toEqual([]);
 });
 

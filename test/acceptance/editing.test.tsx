@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece } from '@test/builders';
-import { editPiece, pressSave } from '@test/editor-interactions';
+import { editPiece, pressKeys, pressSave } from '@test/editor-interactions';
 import { fillInput } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -17,6 +17,25 @@ describe('editing a piece', () => {
     expect(await app.repository.listAllPieces()).toMatchObject([
       { id: piece.id, durationTenths: 4160, splitTenths: 1040 },
     ]);
+  });
+
+  it('corrects the last digits of a stored time', async () => {
+    await renderApp({ pieces: [buildPiece()] });
+    await editPiece(/^2000 m/);
+    fireEvent(screen.getByLabelText('Total time'), 'focus');
+
+    await pressKeys('Backspace Backspace 93');
+
+    expect(screen.getByLabelText('Total time')).toHaveDisplayValue('7:09.3');
+  });
+
+  it('claims no PB when the best is corrected to a slower time', async () => {
+    await renderApp({ pieces: [buildPiece(), buildPiece({ durationTenths: 4300 })] });
+    await editPiece(/^2000 m, PB/);
+
+    await fillInput('Total time', '7:20.0');
+
+    expect(screen.getByText('20.0 s slower than the saved result')).toBeVisible();
   });
 
   it('keeps a split that was typed differently', async () => {

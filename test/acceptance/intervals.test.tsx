@@ -13,7 +13,7 @@ import { splitKeys } from '@test/key-sequence';
 import { renderApp } from '@test/render-app';
 
 const EIGHT_ROW_KEYS = '1418 30 1421 30 1424 30 1426 30 1429 30 1427 30 1420 30 1403 33';
-const EIGHT_ROW_LABEL = /^8×500 m\/1:00r, Saturday 9 January 2027, split 1:42.1, rate 30/;
+const EIGHT_ROW_LABEL = /^8×500 m\/1:00r, 1:42.1 \(split\), Sat 9 Jan, 30 spm/;
 
 /** Adds the taps that `logPiece` makes around the keys: +, the setup and Save. */
 function countTaps(keySequence: string) {
@@ -76,7 +76,7 @@ describe('logging intervals', () => {
 
     await logPiece('Intervals', '2 Next Next 100 Next 500 Next 1400 32 8:00 Next 2000 20');
 
-    expect(getPieceRowLabels()[0]).toMatch(/^2 intervals · ≈2500 m, .* split 1:56.0, rate 22/);
+    expect(getPieceRowLabels()[0]).toMatch(/^2 intervals · ≈2500 m, 1:56.0 .* 22 spm/);
   });
 
   it('takes a distance and a time without rows', async () => {
@@ -86,7 +86,26 @@ describe('logging intervals', () => {
     await fillInput('Total distance', '4000');
     await pressKeys('Next 14000 28 Save');
 
-    expect(getPieceRowLabels()[0]).toMatch(/^Intervals · 4000 m, .* split 1:45.0/);
+    expect(getPieceRowLabels()[0]).toMatch(/^Intervals · 4000 m, 1:45.0/);
+  });
+
+  it("moves from the last row's rate to the drag on Next", async () => {
+    const app = await renderApp({ pieces: [] });
+
+    await logPiece('Intervals', '1 Next 1000 Next 300 Next 1451 30 Next 130');
+
+    expect(await app.repository.listAllPieces()).toMatchObject([{ dragFactor: 130 }]);
+  });
+
+  it('drops the total time of a 2k that is changed to intervals', async () => {
+    await renderApp({ pieces: [] });
+    await openEditor('2k');
+    await pressKeys('6500');
+
+    await pressButton(/change setup/);
+    await pressButton('Intervals');
+
+    expect(screen.getByLabelText('Total time')).toHaveDisplayValue('');
   });
 
   it('never counts 4×500 m as a 2k', async () => {
@@ -94,7 +113,7 @@ describe('logging intervals', () => {
 
     await logPiece('Intervals', '4 Next 500 Next 100 Next 1400 30 1400 30 1400 30 1400 30');
 
-    expect(getPieceRowLabels()).toEqual([expect.not.stringContaining('personal best')]);
+    expect(getPieceRowLabels()).toEqual([expect.not.stringContaining('PB')]);
   });
 
   it('counts a 2k with breakdown rows as a personal best', async () => {
@@ -159,6 +178,29 @@ describe('editing the rows of 3×500 m', () => {
     await pressKeys('Next');
 
     expect(getColumnValues('split')).toEqual(['1:44.0', '1:45.0', '1:46.0']);
+  });
+
+  it("keeps each row's own work when the builder's work changes", async () => {
+    await fillInput('Row 2 work', '750');
+
+    await fillInput('Work', '200');
+    await pressKeys('Next');
+
+    expect(getColumnValues('work')).toEqual(['500', '750', '500']);
+  });
+
+  it('restores a deleted row on Undo', async () => {
+    await pressButton('Delete row 2');
+
+    await pressButton('Undo');
+
+    expect(getColumnValues('split')).toEqual(['1:44.0', '1:45.0', '1:46.0']);
+  });
+
+  it('says when a typed total overrides the rows', async () => {
+    await fillInput('Total time', '5:00.0');
+
+    expect(screen.getByText('Rows average 1:45.0; saving 1:40.0 from below')).toBeVisible();
   });
 
   it('applies a builder field that still has focus on Save', async () => {

@@ -59,9 +59,27 @@ describe('the keypad in a new 2k', () => {
   });
 
   it('returns to the previous field on Backspace in an empty field', async () => {
-    await pressKeys('6550 Backspace Backspace 4');
+    await pressKeys('Next Backspace 6554');
 
     expect(screen.getByLabelText('Total time')).toHaveDisplayValue('6:55.4');
+  });
+
+  it('deletes the digit that caused an advance on Backspace', async () => {
+    await pressKeys('6558 Backspace 4');
+
+    expect(screen.getByLabelText('Total time')).toHaveDisplayValue('6:55.4');
+  });
+
+  it('ignores a Next that directly follows an advance', async () => {
+    await pressKeys('6550 Next 31');
+
+    expect(screen.getByLabelText('Rate')).toHaveDisplayValue('31');
+  });
+
+  it('replaces a prefilled value with text pasted after it', async () => {
+    await fillInput('Drag', '120135');
+
+    expect(screen.getByLabelText('Drag')).toHaveDisplayValue('135');
   });
 
   it('closes when the notes gain focus', async () => {

@@ -96,7 +96,7 @@ describe('with a 2k best of 7:00.0', () => {
   it('deleting a 6:55.0 restores 7:00.0, with no banner', async () => {
     await logPiece('2k', '6550 31');
 
-    await deletePiece(/split 1:43.7/);
+    await deletePiece(/, 1:43.7 /);
     await pressButton('Personal bests');
 
     expect(getBoardRow('2k')).toHaveTextContent(/7:00\.0.*First result/);
@@ -134,18 +134,18 @@ describe('the board', () => {
 
     await pressButton('Personal bests');
 
-    expect(screen.getByRole('button', { name: /newest/ })).toHaveTextContent(/^5k/);
+    expect(screen.getByRole('button', { name: /, new,/ })).toHaveTextContent(/^5k/);
   });
 
   it('lists a piece marked as a candidate', async () => {
     await renderApp({ pieces: buildDailyPieces([{}, { durationTenths: 4300 }]) });
-    await pressButton(/split 1:47.5/);
+    await pressButton(/, 1:47.5 /);
 
     await pressButton('Mark PB candidate');
     await navigateBack();
     await pressButton('Personal bests');
 
-    expect(getPieceRowLabels()).toEqual([expect.stringContaining('split 1:47.5')]);
+    expect(getPieceRowLabels()).toEqual([expect.stringContaining('1:47.5 (split)')]);
   });
 
   it('drops a candidate that is unmarked', async () => {

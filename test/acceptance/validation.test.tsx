@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { logPiece, openEditor, pressKeys, pressSave } from '@test/editor-interactions';
-import { fillInput } from '@test/interactions';
+import { fillInput, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 describe('validation', () => {
   it.each([
     ['2k', '7000 30 Next 300', 'Drag 50–250'],
     ['2k', '7000', 'Rate 10–60'],
+    ['5k', '1930 Next Next 26', 'Add the tenths: 19300 is 19:30.0'],
     ['2k', 'Next Next 30', 'Enter the time or the split'],
     ['2k', 'Next 5001 Next 30', 'Split 1:00.0–5:00.0'],
     ['Custom distance', '99 Next Next 1450 30', 'Distance 100–100,000 m'],
@@ -41,7 +42,7 @@ describe('an error in a new 2k', () => {
   });
 
   it('appears when the field loses focus', async () => {
-    await pressKeys('420 Next');
+    await pressKeys('0:42 Next');
 
     expect(screen.getByText('Too fast. Split 1:00.0–5:00.0')).toBeVisible();
   });
@@ -56,6 +57,16 @@ describe('an error in a new 2k', () => {
     await pressKeys('Save Next 1450');
 
     expect(screen.queryByText('Enter the time or the split')).toBeNull();
+  });
+
+  it('reopens the picker on Save when the time is in the future', async () => {
+    await pressButton(/change date and time/);
+    await fillInput('Hour', '18');
+    await pressButton('Done');
+
+    await pressKeys('7000 30 Save');
+
+    expect(screen.getByText('That time is in the future')).toBeVisible();
   });
 
   it('keeps notes that are too long', async () => {

@@ -1,10 +1,10 @@
 export { DragStepper } from './components/drag-stepper';
 export { FeelChip, FeelOption } from './components/feel-chip';
 export { PersonalBestBanner } from './components/personal-best-banner';
-export { PieceLink, type PieceRowProps } from './components/piece-link';
-export { PieceRow } from './components/piece-row';
+export { PieceLink } from './components/piece-link';
+export { PieceRow, type PieceRowProps } from './components/piece-row';
 export { PieceRowsCard } from './components/piece-rows-card';
-export { PieceTitle } from './components/piece-title';
+export { listTitlePhrases, PieceTitle } from './components/piece-title';
 export { PanelCaption, PanelRow, PanelStat, ResultPanel } from './components/result-panel';
 export type { FilterTotals } from './data/filter-queries';
 export { clearPersonalBestAnnouncement, recordSave, useLastSave } from './data/last-save-store';

@@ -49,7 +49,7 @@ export function BoardRow({ personalBest, isNewest, isAnnounced }: BoardRowProps)
 
   return (
     <TouchableRow
-      aria-label={[label, isNewest && 'newest', result, details, previousResult]
+      aria-label={[label, isNewest && 'new', result, details, previousResult]
         .filter(Boolean)
         .join(', ')}
       className={mergeClassNames('flex-col items-stretch gap-0 py-2', isNewest && 'bg-gold-subtle')}

@@ -8,10 +8,11 @@ import {
   TIME_PRESETS,
   usePieceQuery,
 } from '@features/pieces';
-import { ReadErrorState, ScrollScreen, Text } from '@shared/components';
+import { ReadErrorState, ScrollScreen } from '@shared/components';
 
 import { BoardSection } from '../components/board-section';
 import { CandidatesSection } from '../components/candidates-section';
+import { FirstResultPrompt } from '../components/first-result-prompt';
 import { useAnnouncedPieceId } from '../hooks/use-announced-piece-id';
 
 const TITLE = 'Personal bests';
@@ -59,11 +60,7 @@ export function PersonalBestBoardScreen(): ReactElement {
             <PersonalBestBanner personalBest={announcedBest} />
           </View>
         )}
-        {personalBests.length === 0 && (
-          <Text className="px-1 pt-3 text-muted">
-            {"Log any of these to set your first PB. Samples don't count."}
-          </Text>
-        )}
+        {personalBests.length === 0 && <FirstResultPrompt />}
         <BoardSection title="Distance" presets={DISTANCE_PRESETS} {...sectionProps} />
         <BoardSection title="Time" presets={TIME_PRESETS} {...sectionProps} />
       </View>

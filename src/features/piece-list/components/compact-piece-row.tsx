@@ -4,6 +4,7 @@ import { type TextProps, useWindowDimensions, View } from 'react-native';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@core/theme';
 import {
   FeelChip,
+  listTitlePhrases,
   MISSING_VALUE,
   PieceLink,
   type PieceRowProps,
@@ -96,15 +97,25 @@ export const CompactPieceRow = memo(function CompactPieceRow({
   const { rowClassName, scale } = useTableLayout();
   const datePattern =
     isYearHidden || isInCurrentYear(piece.performedAt) ? 'D MMM' : 'D MMM[\n]YYYY';
+  const date = formatRecordedTime(piece.performedAt, datePattern);
+  const split = formatSplit(piece.splitTenths);
+  const rate = piece.strokeRate ?? MISSING_VALUE;
+  const drag = piece.dragFactor ?? MISSING_VALUE;
 
   return (
     <PieceLink
       piece={piece}
-      isPersonalBest={isPersonalBest}
+      labelPhrases={[
+        date,
+        ...listTitlePhrases(piece, isPersonalBest),
+        `${split} (split)`,
+        `${rate} (rate)`,
+        `${drag} (drag)`,
+      ]}
       className={mergeClassNames('min-h-[45px] border-b border-border bg-card py-1', rowClassName)}
     >
       <Text variant="caption" className="text-[13px]" {...getColumnProps('date', scale)}>
-        {formatRecordedTime(piece.performedAt, datePattern)}
+        {date}
       </Text>
       <PieceTitle
         piece={piece}
@@ -117,21 +128,21 @@ export const CompactPieceRow = memo(function CompactPieceRow({
         className="text-right text-[18px]"
         {...getColumnProps('split', scale)}
       >
-        {formatSplit(piece.splitTenths)}
+        {split}
       </Text>
       <Text
         variant="rowTitle"
         className="text-right text-[15px] text-muted"
         {...getColumnProps('rate', scale)}
       >
-        {piece.strokeRate ?? MISSING_VALUE}
+        {rate}
       </Text>
       <Text
         variant="rowTitle"
         className="text-right text-[15px] text-muted"
         {...getColumnProps('drag', scale)}
       >
-        {piece.dragFactor ?? MISSING_VALUE}
+        {drag}
       </Text>
       <View style={{ width: COLUMN_WIDTHS.feel * scale }}>
         {piece.feelTag && <FeelChip feelTag={piece.feelTag} className="px-0" />}

@@ -4,11 +4,18 @@ import { View } from 'react-native';
 import { Text } from '@shared/components';
 import { formatRecordedTime, isInCurrentYear } from '@shared/utils';
 
-import { MISSING_VALUE } from '../domain';
+import { MISSING_VALUE, type Piece } from '../domain';
 import { useSplitFormatter } from '../hooks/use-split-formatter';
 import { FeelChip } from './feel-chip';
-import { PieceLink, type PieceRowProps } from './piece-link';
-import { PieceTitle } from './piece-title';
+import { PieceLink } from './piece-link';
+import { listTitlePhrases, PieceTitle } from './piece-title';
+
+export interface PieceRowProps {
+  piece: Piece;
+  isPersonalBest: boolean;
+  /** True under a month heading, which already states the year. */
+  isYearHidden?: boolean;
+}
 
 export const PieceRow = memo(function PieceRow({
   piece,
@@ -16,6 +23,7 @@ export const PieceRow = memo(function PieceRow({
   isYearHidden = false,
 }: PieceRowProps): ReactElement {
   const formatSplit = useSplitFormatter();
+  const split = formatSplit(piece.splitTenths);
   const datePattern =
     isYearHidden || isInCurrentYear(piece.performedAt) ? 'ddd D MMM' : 'D MMM YYYY';
   const details = [
@@ -27,12 +35,12 @@ export const PieceRow = memo(function PieceRow({
   return (
     <PieceLink
       piece={piece}
-      isPersonalBest={isPersonalBest}
+      labelPhrases={[...listTitlePhrases(piece, isPersonalBest), `${split} (split)`, ...details]}
       className="flex-col items-stretch gap-0.5 py-2.5"
     >
       <View className="flex-row items-center gap-2">
         <PieceTitle piece={piece} isPersonalBest={isPersonalBest} />
-        <Text variant="heading">{formatSplit(piece.splitTenths)}</Text>
+        <Text variant="heading">{split}</Text>
       </View>
       <View className="min-h-[22px] flex-row items-center justify-between gap-2">
         <Text variant="caption" className="shrink">

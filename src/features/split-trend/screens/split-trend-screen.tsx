@@ -26,7 +26,7 @@ export function SplitTrendScreen(): ReactElement {
   return (
     <ScrollScreen
       title="Split trend"
-      subtitle={`Last ${MAX_TREND_PIECE_COUNT} pieces · taller is faster`}
+      subtitle={`Up to ${MAX_TREND_PIECE_COUNT} recent pieces · taller is faster`}
     >
       {isError ? <ReadErrorState onRetry={refetch} /> : setups && <TrendContent {...setups} />}
     </ScrollScreen>
