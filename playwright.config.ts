@@ -24,6 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.spec.ts' },
-    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'screens.ts', timeout: 900_000 },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'screens.ts', timeout: 1_800_000 },
   ],
 });

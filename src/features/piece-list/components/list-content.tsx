@@ -18,6 +18,7 @@ interface ListBodyProps extends PieceListState {
 
 function ListBody({
   data,
+  totals,
   isError,
   loadNextPage,
   retryRead,
@@ -26,17 +27,18 @@ function ListBody({
   if (isError) {
     return <ReadErrorState onRetry={retryRead} />;
   }
-  if (!data) {
+  // Without rows, only the totals distinguish an empty log from a filter with no match.
+  if (!data || (data.pieces.length === 0 && !totals)) {
     return null;
   }
-  if (data.totals.totalCount === 0) {
+  if (totals?.totalCount === 0) {
     return <NoPiecesState onImport={onImport} />;
   }
   return (
     <>
       <NewPersonalBestLink personalBests={data.personalBests} />
       <FilterBar />
-      {data.totals.matchCount > 0 ? (
+      {totals?.matchCount !== 0 ? (
         <PieceList data={data} onEndReached={loadNextPage} />
       ) : (
         <ScrollView contentContainerClassName="grow pb-24">

@@ -15,6 +15,9 @@ const DESTINATIONS = [
   { routeName: 'Settings', label: 'Settings', icon: Settings },
 ] as const;
 
+/** A no-break space, which keeps the subtitle's height until the totals arrive. */
+const LINE_PLACEHOLDER = '\u00a0';
+
 function formatTotals({ totalCount, matchCount, matchDistanceM }: FilterTotals): string {
   const totalText = formatCount(totalCount, 'piece');
   const countText =
@@ -41,7 +44,7 @@ export function ListHeader({ totals }: { totals: FilterTotals | undefined }): Re
           />
         ))}
       </View>
-      {totals && <Text variant="caption">{formatTotals(totals)}</Text>}
+      <Text variant="caption">{totals ? formatTotals(totals) : LINE_PLACEHOLDER}</Text>
     </View>
   );
 }

@@ -19,13 +19,14 @@ export interface PieceListData {
   /** The filter that produced `pieces`. It lags the store while a new filter is being read. */
   filter: ListFilter;
   pieces: Piece[];
-  totals: FilterTotals;
   personalBests: PersonalBest[];
 }
 
 export interface PieceListState {
   /** Null until the first read completes. */
   data: PieceListData | null;
+  /** Arrives after `data`, because it is the only read that scans the whole log. */
+  totals: FilterTotals | undefined;
   isError: boolean;
   loadNextPage: () => void;
   retryRead: () => void;
@@ -53,21 +54,18 @@ export function usePieceList(): PieceListState {
       lastPage.pieces.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     placeholderData: keepPreviousData,
   });
-  const totalsQuery = useFilterTotals();
   const personalBestsQuery = usePersonalBests();
+  const totalsQuery = useFilterTotals();
   const queries = [pagesQuery, totalsQuery, personalBestsQuery];
 
   const pages = pagesQuery.data?.pages;
   const pieces = useMemo(() => pages?.flatMap((page) => page.pieces) ?? [], [pages]);
   const loadedFilter = pages?.[0]?.filter;
-  const totals = totalsQuery.data;
   const personalBests = personalBestsQuery.data;
 
   return {
-    data:
-      loadedFilter && totals && personalBests
-        ? { filter: loadedFilter, pieces, totals, personalBests }
-        : null,
+    data: loadedFilter && personalBests ? { filter: loadedFilter, pieces, personalBests } : null,
+    totals: totalsQuery.data,
     isError: queries.some((query) => query.isError),
     loadNextPage: () => {
       if (pagesQuery.hasNextPage) {

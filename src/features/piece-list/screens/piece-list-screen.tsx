@@ -27,7 +27,7 @@ export function PieceListScreen({ navigation }: AppScreenProps<'PieceList'>): Re
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <ListHeader totals={list.data?.totals} />
+      <ListHeader totals={list.totals} />
       {/* Before the list in source order, so keyboard focus reaches it without passing each row. */}
       <IconButton
         label="Add piece"
