@@ -1,5 +1,5 @@
 import { createSamplePieces } from '@features/pieces';
-import { buildPiece } from '@test/builders';
+import { buildIntervalRow, buildPiece } from '@test/builders';
 
 import { formatExportCsv } from '../domain/export-csv';
 import { listNewPieces } from '../domain/plan-import';
@@ -32,6 +32,17 @@ describe('a Logbook row', () => {
   ])('is new when the stored piece has %j', async (overrides) => {
     expect(await countNewPieces([buildConcept2Csv({})], [{ ...TYPED_PIECE, ...overrides }])).toBe(
       1,
+    );
+  });
+
+  it('is a duplicate of a pyramid that was typed row by row', async () => {
+    const intervalRows = [1000, 3000, 1000].map((workDistanceM) =>
+      buildIntervalRow({ workDistanceM }),
+    );
+    const text = buildConcept2Csv({ Description: 'v1000m/1:00r...3 row' });
+
+    expect(await countNewPieces([text], [{ ...TYPED_PIECE, kind: 'interval', intervalRows }])).toBe(
+      0,
     );
   });
 

@@ -99,13 +99,21 @@ describe('a truncated file', () => {
   it.each([
     [',22,118', 'cut off after 6 of 10 columns'],
     ['quoted', 'Comments may be cut off, as the file ends without a line break'],
-    ['\nC', "a quotation mark isn't closed, so the row is cut off or runs into the next ones"],
+    ['\nC', "a quotation mark isn't closed"],
   ])('names the cause when it ends before %j', async (marker, expectedReason) => {
     expect(await readErrors(CONCEPT2_CSV.split(marker)[0])).toEqual([expectedReason]);
   });
 });
 
 describe('a malformed row', () => {
+  it('counts the lines that a stray quotation mark hides', async () => {
+    const text = buildConcept2Csv({ Comments: 'Hard one' }, {}, {}).replace('Hard', '"Hard"');
+
+    expect(await readErrors(text)).toEqual([
+      "a quotation mark isn't closed, which also hides 2 lines after it",
+    ]);
+  });
+
   it('is unusable when an unquoted comma shifts its cells', async () => {
     const text = CONCEPT2_CSV.replace('1289.5', '1289,5');
 

@@ -1,10 +1,10 @@
-import { formatTitle, type Piece } from '@features/pieces/domain';
+import { findRepeatedRow, formatTitle, type Piece } from '@features/pieces/domain';
 import { getLocalDate } from '@shared/utils';
 
 import type { ImportFile, UnusableRow } from './read-import-file';
 
 /** The pieces of the log, and the new pieces of the files that were matched so far. */
-export interface PieceIndex {
+interface PieceIndex {
   piecesById: Map<string, Piece>;
   realPieceCountsByKey: Map<string, number>;
 }
@@ -18,7 +18,10 @@ interface MatchResult {
 const SAMPLE_CONFLICT_REASON = 'an edited sample; remove the sample pieces, then import again';
 
 function getContentKey(piece: Piece): string {
-  return `${getLocalDate(piece.performedAt)}|${formatTitle(piece)}|${piece.splitTenths}`;
+  // The Logbook does not list unequal intervals, so they are compared as a set without rows.
+  const ignoresRows = piece.distanceM !== null && findRepeatedRow(piece.intervalRows) === null;
+  const title = formatTitle(ignoresRows ? { ...piece, intervalRows: [] } : piece);
+  return `${getLocalDate(piece.performedAt)}|${title}|${piece.splitTenths}`;
 }
 
 function incrementCount(counts: Map<string, number>, key: string): number {

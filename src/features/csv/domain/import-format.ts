@@ -17,7 +17,7 @@ export interface ImportFormat {
   dateColumn: string;
   /** True if rows carry the id of their piece, which then identifies a duplicate. */
   hasPieceIds: boolean;
-  /** Matches a value that is visibly whole, so a file can end on it without a line break. */
+  /** Matches a value that cannot be a truncated one, so a file can end on it without a line break. */
   completeValuePattern: RegExp;
   /** Throws an `ImportError` if the row is unusable. */
   readRow(row: TableRow, context: RowContext): RowContent;

@@ -92,7 +92,7 @@ function findDerivedSplitError({ distanceM, durationTenths }: PieceMeasurements)
   return findLimitError('split', splitTenths, LIMITS.splitTenths, formatTime);
 }
 
-/** Applies the editor's limits, except that rate, drag and feel may be null and notes any length. */
+/** Applies the editor's numeric limits. Rate and drag may be null. */
 export function findPieceError(piece: Piece): string | null {
   return (
     findIntervalsError(piece.intervalRows) ??

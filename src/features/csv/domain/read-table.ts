@@ -1,3 +1,5 @@
+import { formatCount } from '@shared/utils';
+
 import { type CsvRecord, parseRecords } from './csv-records';
 import { detectFileLayout, findMissingColumns } from './file-layout';
 import type { ImportFormat } from './import-format';
@@ -41,7 +43,14 @@ function findStructureError(
   isUnterminated: boolean,
 ): string | null {
   if (hasQuoteError) {
-    return "a quotation mark isn't closed, so the row is cut off or runs into the next ones";
+    const laterLineCount =
+      cells
+        .join('')
+        .trim()
+        .split(/[\r\n]+/).length - 1;
+    return laterLineCount === 0
+      ? "a quotation mark isn't closed"
+      : `a quotation mark isn't closed, which also hides ${formatCount(laterLineCount, 'line')} after it`;
   }
   if (cells.length < (isUnterminated ? header.columnCount : header.minCellCount)) {
     return `cut off after ${cells.length} of ${header.columnCount} columns`;
@@ -74,7 +83,7 @@ export async function readTable(text: string, reportProgress: ProgressReporter):
         cells: header.isPadded ? cells.map((cell) => cell.replace(/^ /, '')) : cells,
         columnIndexes: header.columnIndexes,
         structureError: findStructureError(record, header, isUnterminated),
-        isLastCellOpen: isUnterminated && !isFinalCellComplete,
+        isLastCellUnterminated: isUnterminated && !isFinalCellComplete,
       });
     }
   }

@@ -9,7 +9,7 @@ export interface TableRow {
   /** Why the cells cannot be matched to the columns; null if they can. */
   structureError: string | null;
   /** True if the file ends inside the last cell, so that "50" may be the start of "5000". */
-  isLastCellOpen: boolean;
+  isLastCellUnterminated: boolean;
 }
 
 export interface CellType<Value> {
@@ -36,7 +36,7 @@ export function getRawText(row: TableRow, column: string): string {
 
 /** Keeps whitespace. Removes NUL characters, at which SQLite would truncate the text. */
 export function readText(row: TableRow, column: string): string {
-  if (row.isLastCellOpen && getColumnIndex(row, column) === row.cells.length - 1) {
+  if (row.isLastCellUnterminated && getColumnIndex(row, column) === row.cells.length - 1) {
     throw new ImportError(`${column} may be cut off, as the file ends without a line break`);
   }
   return getRawText(row, column).replaceAll('\0', '');

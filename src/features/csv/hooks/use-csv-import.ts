@@ -30,6 +30,7 @@ export function useCsvImport(sheetRef: RefObject<SheetHandle | null>): CsvImport
   const repository = usePieceRepository();
   const [state, setState] = useState(INITIAL_STATE);
   const isPickingRef = useRef(false);
+  const confirmedSummaryRef = useRef<ImportSummary>(null);
   const abortControllerRef = useRef<AbortController>(null);
 
   const { mutate: savePieces } = usePieceMutation(({ importPieces }, pieces: Piece[]) =>
@@ -94,13 +95,21 @@ export function useCsvImport(sheetRef: RefObject<SheetHandle | null>): CsvImport
   }
 
   function confirmImport(summary: ImportSummary): void {
+    // The second tap of a double tap would insert the same ids again and report a failure.
+    if (confirmedSummaryRef.current === summary) {
+      return;
+    }
+    confirmedSummaryRef.current = summary;
     setState({ step: 'saving', progressRatio: 0 });
     savePieces(summary.newPieces, {
       onSuccess: async () => {
         await sheetRef.current?.dismiss();
         showToast(`Imported ${formatCount(summary.newPieces.length, 'piece')}`);
       },
-      onError: () => setState({ step: 'preview', summary, hasSaveFailed: true }),
+      onError: () => {
+        confirmedSummaryRef.current = null;
+        setState({ step: 'preview', summary, hasSaveFailed: true });
+      },
     });
   }
 
