@@ -13,6 +13,15 @@ body {
   overflow: clip !important;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. React Navigation's web stack sets display: none,
+ * under which FlashList measures each row as 0 px high and mounts the whole log.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A native header insets its buttons; React Navigation's web header does not. */
 [data-testid='header-button'] {
   margin: 0 8px !important;

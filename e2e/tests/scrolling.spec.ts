@@ -24,6 +24,15 @@ test('the list reaches the oldest of 400 pieces with at most 40 rows mounted', a
   expect(Math.max(...mountedRowCounts)).toBeLessThanOrEqual(40);
 });
 
+test('the list mounts no further rows while another screen covers it', async ({ app }) => {
+  await app.replaceSamples(generateTrainingHistory(400));
+
+  await app.logPiece('2k', '7300 28');
+
+  await expect(app.getText(/^401 pieces/)).toBeVisible();
+  expect(await app.getPieceRows().count()).toBeLessThanOrEqual(40);
+});
+
 test('the board scrolls a new personal best into view', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.logPiece('60 min', '14496 20');
