@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPiece } from '@test/builders';
 import { editPiece, pressKeys, pressSave } from '@test/editor-interactions';
-import { fillInput } from '@test/interactions';
+import { fillInput, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 describe('editing a piece', () => {
@@ -36,6 +36,17 @@ describe('editing a piece', () => {
     await fillInput('Total time', '7:20.0');
 
     expect(screen.getByText('20.0 s slower than the saved result')).toBeVisible();
+  });
+
+  it('keeps the hour when an invalid one is typed', async () => {
+    await renderApp({ pieces: [buildPiece()] });
+    await editPiece(/^2000 m/);
+    await pressButton(/change date and time/);
+
+    await fillInput('Hour', '2');
+    await fillInput('Hour', '25');
+
+    expect(screen.getByText('2 Jan, 09:00')).toBeVisible();
   });
 
   it('keeps a split that was typed differently', async () => {

@@ -103,6 +103,19 @@ describe('with a 2k best of 7:00.0', () => {
     expect(screen.queryByText(/New PB/)).toBeNull();
   });
 
+  it('a corrected typo that a delete later promotes shows no banner', async () => {
+    await logPiece('2k', '6100 31');
+    await editPiece(/^2000 m, PB/);
+    await fillInput('Total time', '7:10.0');
+    await pressSave();
+
+    await deletePiece(/^2000 m, PB/);
+    await pressButton('Personal bests');
+
+    expect(getBoardRow('2k')).toHaveTextContent(/7:10\.0/);
+    expect(screen.queryByText(/New PB/)).toBeNull();
+  });
+
   it('editing its notes shows no banner', async () => {
     await editPiece(/^2000 m/);
 

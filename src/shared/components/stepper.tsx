@@ -10,7 +10,7 @@ import { IconButton } from './icon-button';
 
 interface StepperProps extends Pick<
   TextInputProps,
-  'value' | 'placeholder' | 'maxLength' | 'onChangeText' | 'onBlur'
+  'value' | 'placeholder' | 'onChangeText' | 'onBlur'
 > {
   label: string;
   isInvalid: boolean;

@@ -22,7 +22,7 @@ type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
 const NUMERIC_VARIANTS: TextVariant[] = ['rowTitle', 'heading', 'title', 'result'];
 const MAX_BODY_FONT_SCALE = 2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
 }
 

@@ -1,7 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import type { PersonalBest, Preset } from '@features/pieces';
+import {
+  findNewestPersonalBest,
+  findPersonalBest,
+  type PersonalBest,
+  type Preset,
+} from '@features/pieces';
 import { ListCard, SectionHeading } from '@shared/components';
 
 import { BoardRow, EmptyBoardRow } from './board-row';
@@ -12,15 +17,6 @@ interface BoardSectionProps {
   personalBests: PersonalBest[];
   announcedPieceId: string | null;
   announcedRowRef: Ref<View>;
-}
-
-function findNewestPersonalBest(personalBests: PersonalBest[]): PersonalBest | undefined {
-  const [newest] = [...personalBests].sort(
-    (first, second) =>
-      Date.parse(second.piece.performedAt) - Date.parse(first.piece.performedAt) ||
-      Date.parse(second.piece.createdAt) - Date.parse(first.piece.createdAt),
-  );
-  return newest;
 }
 
 export function BoardSection({
@@ -37,7 +33,7 @@ export function BoardSection({
       <SectionHeading title={title} />
       <ListCard>
         {presets.map(({ key, label }) => {
-          const personalBest = personalBests.find(({ presetKey }) => presetKey === key);
+          const personalBest = findPersonalBest(personalBests, key);
           if (!personalBest) {
             return <EmptyBoardRow key={key} label={label} />;
           }

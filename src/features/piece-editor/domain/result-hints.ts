@@ -1,6 +1,7 @@
 import {
   calculateAverageSplitTenths,
   compareResults,
+  findPersonalBest,
   findPresetKey,
   formatComparison,
   formatDistance,
@@ -56,7 +57,7 @@ export function compareWithPersonalBest(
     return null;
   }
 
-  const bestPiece = personalBests.find((best) => best.presetKey === presetKey)?.piece;
+  const bestPiece = findPersonalBest(personalBests, presetKey)?.piece;
   if (!bestPiece) {
     return { text: `Your first ${getPreset(presetKey).label} result`, isPersonalBest: true };
   }

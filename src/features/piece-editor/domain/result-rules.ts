@@ -15,7 +15,7 @@ import {
 } from './form-values';
 import { getMeasurements, hasImpossibleTotals, type PieceDraft } from './piece-draft';
 
-export interface ResultError {
+interface ResultError {
   field: 'totalTime' | 'totalDistance' | 'split' | 'reps';
   message: string;
 }

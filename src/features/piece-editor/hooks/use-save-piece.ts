@@ -27,9 +27,9 @@ export function useSavePiece(editor: Editor): { savePiece: () => Promise<void>; 
 
   const { mutate, isSuccess } = usePieceMutation(async (repository, validatedForm: ParsedForm) => {
     const piece = buildPiece(validatedForm, createMetadata(editor.editedPiece));
-    const { isNewPersonalBest } = await repository.savePiece(piece);
-    recordSave(piece, isNewPersonalBest);
-    if (isNewPersonalBest) {
+    const outcome = await repository.savePiece(piece);
+    recordSave(piece, outcome);
+    if (outcome.isNewPersonalBest) {
       playLightHaptic().catch((error: unknown) => logError('playLightHaptic failed', error));
     }
   });

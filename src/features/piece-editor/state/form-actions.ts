@@ -22,7 +22,7 @@ export function listInvalidFields(editor: Editor): FieldName[] {
 }
 
 /** A change to one field can resolve the error shown on another. */
-export function revalidateInvalidFields(editor: Editor): void {
+function revalidateInvalidFields(editor: Editor): void {
   const invalidFields = listInvalidFields(editor);
   if (invalidFields.length > 0) {
     void editor.form.trigger(invalidFields);

@@ -25,7 +25,13 @@ function ListBody({
   onImport,
 }: ListBodyProps): ReactElement | null {
   if (isError) {
-    return <ReadErrorState onRetry={retryRead} />;
+    // The shared key keeps the filter bar mounted, because one of its sheets may be open.
+    return (
+      <>
+        <FilterBar key="filters" />
+        <ReadErrorState onRetry={retryRead} />
+      </>
+    );
   }
   // Without rows, only the totals distinguish an empty log from a filter with no match.
   if (!data || (data.pieces.length === 0 && !totals)) {
@@ -37,7 +43,7 @@ function ListBody({
   return (
     <>
       <NewPersonalBestLink personalBests={data.personalBests} />
-      <FilterBar />
+      <FilterBar key="filters" />
       {totals?.matchCount !== 0 ? (
         <PieceList data={data} onEndReached={loadNextPage} />
       ) : (

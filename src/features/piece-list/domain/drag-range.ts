@@ -1,4 +1,4 @@
-import { isWithinLimit, LIMITS, type ListFilter, parseInteger } from '@features/pieces/domain';
+import { DRAG_RANGE_MESSAGE, type ListFilter, parseDragFactor } from '@features/pieces/domain';
 
 export interface DragRangeTexts {
   dragMin: string;
@@ -11,14 +11,14 @@ type DragRangeResult =
 /** Parses the two typed bounds. A blank bound is unbounded. */
 export function parseDragRange(texts: DragRangeTexts): DragRangeResult {
   const hasInvalidBound = [texts.dragMin, texts.dragMax].some(
-    (text) => text.trim() !== '' && !isWithinLimit(parseInteger(text), LIMITS.dragFactor),
+    (text) => text.trim() !== '' && parseDragFactor(text) === null,
   );
   if (hasInvalidBound) {
-    return { range: null, error: `Drag ${LIMITS.dragFactor.rangeText}` };
+    return { range: null, error: DRAG_RANGE_MESSAGE };
   }
 
-  const dragMin = parseInteger(texts.dragMin);
-  const dragMax = parseInteger(texts.dragMax);
+  const dragMin = parseDragFactor(texts.dragMin);
+  const dragMax = parseDragFactor(texts.dragMax);
   if (dragMin !== null && dragMax !== null && dragMin > dragMax) {
     return { range: null, error: 'The minimum is above the maximum' };
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { usePreference } from '@features/preferences';
 import { Stepper } from '@shared/components';
 
-import { isWithinLimit, LIMITS, parseInteger } from '../domain';
+import { isWithinLimit, LIMITS, parseDragFactor } from '../domain';
 
 const DRAG_DIGIT_COUNT = 3;
 
@@ -21,8 +21,8 @@ export function DragStepper({ text, onChange, ...props }: DragStepperProps): Rea
   const defaultDrag = usePreference('defaultDrag');
 
   function stepDrag(direction: number): void {
-    const dragFactor = parseInteger(text);
-    if (dragFactor === null || !isWithinLimit(dragFactor, LIMITS.dragFactor)) {
+    const dragFactor = parseDragFactor(text);
+    if (dragFactor === null) {
       onChange(String(defaultDrag), true);
     } else if (isWithinLimit(dragFactor + direction, LIMITS.dragFactor)) {
       onChange(String(dragFactor + direction), true);

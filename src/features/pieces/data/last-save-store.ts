@@ -4,6 +4,7 @@ import { logError } from '@core/logging';
 import { getPreferences, updatePreferences } from '@features/preferences';
 
 import type { Piece } from '../domain';
+import type { SaveOutcome } from './piece-writes';
 
 interface LastSave {
   pieceId: string;
@@ -25,13 +26,15 @@ export function useLastSave(): LastSave | null {
   return useLastSaveStore((state) => state.lastSave);
 }
 
-export function recordSave(piece: Piece, isNewPersonalBest: boolean): void {
+export function recordSave(piece: Piece, { isPersonalBest, isNewPersonalBest }: SaveOutcome): void {
   useLastSaveStore.setState({ lastSave: { pieceId: piece.id, isNewPersonalBest } });
 
   const { lastPbKey, lastPbPieceId } = getPreferences();
+  const affectsAnnouncement =
+    piece.id === lastPbPieceId || (lastPbKey !== null && piece.presetKey === lastPbKey);
   if (isNewPersonalBest) {
     setUnannouncedPersonalBest(piece);
-  } else if (lastPbKey !== null && piece.presetKey === lastPbKey && piece.id !== lastPbPieceId) {
+  } else if (affectsAnnouncement && !isPersonalBest) {
     // After a slower 2k, "New PB for 2k" would appear to describe the slower piece.
     setUnannouncedPersonalBest(null);
   }

@@ -7,6 +7,7 @@ import { countPieces, findPiece } from './piece-queries';
 import { insertPieces } from './piece-records';
 
 export interface SaveOutcome {
+  isPersonalBest: boolean;
   /** True if the piece is now the personal best and beat the stored best, or there was none. */
   isNewPersonalBest: boolean;
 }
@@ -34,7 +35,8 @@ export async function savePiece(connection: SqlConnection, piece: Piece): Promis
 
   const bestAfterSave = await findPersonalBestPiece(connection, piece.presetKey);
   const isImprovement = bestBeforeSave === null || isBetterResult(piece, bestBeforeSave);
-  return { isNewPersonalBest: bestAfterSave?.id === piece.id && isImprovement };
+  const isPersonalBest = bestAfterSave?.id === piece.id;
+  return { isPersonalBest, isNewPersonalBest: isPersonalBest && isImprovement };
 }
 
 export async function deletePiece(connection: SqlConnection, pieceId: string): Promise<void> {
@@ -55,14 +57,14 @@ export async function importPieces(
   await recomputePersonalBests(connection, pieces);
 }
 
+/** A bookmark is not an edit, so `updated_at` does not change. */
 export async function setPbCandidate(
   connection: SqlConnection,
   pieceId: string,
   pbCandidate: boolean,
 ): Promise<void> {
-  await connection.runAsync('UPDATE pieces SET pb_candidate = ?, updated_at = ? WHERE id = ?', [
+  await connection.runAsync('UPDATE pieces SET pb_candidate = ? WHERE id = ?', [
     Number(pbCandidate),
-    new Date().toISOString(),
     pieceId,
   ]);
 }

@@ -37,7 +37,7 @@ export function formatSplit(splitTenths: number, splitStyle: SplitStyle): string
 }
 
 /** "2000", "10,000" */
-export function formatMetres(distanceM: number): string {
+function formatMetres(distanceM: number): string {
   return distanceM < MIN_GROUPED_DISTANCE_M ? String(distanceM) : groupThousands(distanceM);
 }
 

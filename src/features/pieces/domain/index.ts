@@ -1,3 +1,4 @@
+export * from './drag-factor';
 export * from './feel-tags';
 export * from './formatting';
 export * from './formulas';

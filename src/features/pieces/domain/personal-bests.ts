@@ -14,6 +14,22 @@ export function formatPersonalBestMargin({ piece, previousPiece }: PersonalBest)
   return previousPiece ? formatComparison(compareResults(piece, previousPiece)) : 'First result';
 }
 
+export function findPersonalBest(
+  personalBests: PersonalBest[],
+  presetKey: PresetKey,
+): PersonalBest | undefined {
+  return personalBests.find((personalBest) => personalBest.presetKey === presetKey);
+}
+
+export function findNewestPersonalBest(personalBests: PersonalBest[]): PersonalBest | undefined {
+  const [newest] = [...personalBests].sort(
+    (first, second) =>
+      Date.parse(second.piece.performedAt) - Date.parse(first.piece.performedAt) ||
+      Date.parse(second.piece.createdAt) - Date.parse(first.piece.createdAt),
+  );
+  return newest;
+}
+
 export function holdsPersonalBest(piece: Piece, personalBests: PersonalBest[]): boolean {
   return personalBests.some((personalBest) => personalBest.piece.id === piece.id);
 }

@@ -1,7 +1,7 @@
 import { formatDistance, formatSignedTimeDifference, formatTimeDifference } from './formatting';
 import type { PieceResult } from './piece';
 
-export interface ResultComparison {
+interface ResultComparison {
   measure: 'time' | 'distance' | 'split';
   /** Metres for `distance`, otherwise tenths. Positive when the result is better. */
   improvement: number;

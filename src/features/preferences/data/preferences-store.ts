@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import { readPreferences, writePreferences } from './preferences-storage';
@@ -24,7 +25,10 @@ export async function updatePreferences(changes: Partial<Preferences>): Promise<
   try {
     await writePreferences(changes);
   } catch (error) {
-    usePreferencesStore.setState(Object.fromEntries(previousEntries));
+    // A value that a later call has replaced is that call's to keep or restore.
+    if (shallow(getPreferences(), { ...getPreferences(), ...changes })) {
+      usePreferencesStore.setState(Object.fromEntries(previousEntries));
+    }
     throw error;
   }
 }

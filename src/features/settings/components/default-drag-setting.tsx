@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { DragStepper, isWithinLimit, LIMITS, parseInteger } from '@features/pieces';
+import { DRAG_RANGE_MESSAGE, DragStepper, parseDragFactor } from '@features/pieces';
 import { usePreference } from '@features/preferences';
 import { ErrorMessage } from '@shared/components';
 
@@ -10,20 +10,24 @@ import { SettingRow } from './setting-row';
 
 const LABEL = 'Default drag factor';
 
+/** Text that is incomplete or invalid. */
+interface Draft {
+  text: string;
+  isComplete: boolean;
+  /** Typing "999" passes through the valid 99, so invalid text falls back to this value. */
+  initialDrag: number;
+}
+
 export function DefaultDragSetting(): ReactElement {
   const defaultDrag = usePreference('defaultDrag');
-  // Holds typed text only while it is not a valid drag factor.
-  const [draft, setDraft] = useState<{ text: string; isComplete: boolean } | null>(null);
+  const [draft, setDraft] = useState<Draft | null>(null);
   const isInvalid = draft?.isComplete ?? false;
 
   function changeDrag(text: string, isComplete: boolean): void {
-    const dragFactor = parseInteger(text);
-    if (dragFactor !== null && isWithinLimit(dragFactor, LIMITS.dragFactor)) {
-      setDraft(null);
-      savePreferences({ defaultDrag: dragFactor });
-    } else {
-      setDraft({ text, isComplete });
-    }
+    const dragFactor = parseDragFactor(text);
+    const initialDrag = draft?.initialDrag ?? defaultDrag;
+    setDraft(isComplete && dragFactor !== null ? null : { text, isComplete, initialDrag });
+    savePreferences({ defaultDrag: dragFactor ?? initialDrag });
   }
 
   return (
@@ -37,10 +41,7 @@ export function DefaultDragSetting(): ReactElement {
         />
       </SettingRow>
       {isInvalid && (
-        <ErrorMessage
-          message={`Drag ${LIMITS.dragFactor.rangeText}`}
-          className="justify-end px-4 pb-3 pt-0"
-        />
+        <ErrorMessage message={DRAG_RANGE_MESSAGE} className="justify-end px-4 pb-3 pt-0" />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { logError } from '@core/logging';
 import { useServices } from '@core/services';
-import { resetListFilter, usePieceMutation } from '@features/pieces';
+import { clearPersonalBestAnnouncement, resetListFilter, usePieceMutation } from '@features/pieces';
 import { DEFAULT_PREFERENCES, updatePreferences } from '@features/preferences';
 import { showErrorToast, showToast } from '@shared/components';
 
@@ -10,6 +10,7 @@ export function useDeleteAllData(): () => void {
   const { mutate } = usePieceMutation(async (repository) => {
     await repository.deleteAllPieces();
     resetListFilter();
+    clearPersonalBestAnnouncement();
     try {
       await Promise.all([
         updatePreferences({ ...DEFAULT_PREFERENCES, samplesSeeded: true }),

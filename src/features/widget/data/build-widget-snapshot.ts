@@ -1,5 +1,11 @@
 import type { WidgetSnapshot } from '@core/services';
-import { formatSplit, formatTitle, formatTotalTime, type PieceRepository } from '@features/pieces';
+import {
+  findPersonalBest,
+  formatSplit,
+  formatTitle,
+  formatTotalTime,
+  type PieceRepository,
+} from '@features/pieces';
 import type { SplitStyle } from '@features/preferences';
 
 export async function buildWidgetSnapshot(
@@ -10,7 +16,7 @@ export async function buildWidgetSnapshot(
     repository.findLatestRealPiece(),
     repository.listPersonalBests(),
   ]);
-  const best2kPiece = personalBests.find(({ presetKey }) => presetKey === '2k')?.piece ?? null;
+  const best2kPiece = findPersonalBest(personalBests, '2k')?.piece ?? null;
 
   return {
     latestPiece: latestPiece && {

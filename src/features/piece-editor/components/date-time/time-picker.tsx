@@ -13,6 +13,10 @@ interface TimePartStepperProps {
   onChange: (value: string) => void;
 }
 
+function formatTimePart(timePart: number): string {
+  return String(timePart).padStart(2, '0');
+}
+
 function TimePartStepper({
   label,
   value,
@@ -20,21 +24,26 @@ function TimePartStepper({
   stepSize,
   onChange,
 }: TimePartStepperProps): ReactElement {
-  const [typedText, setTypedText] = useState<string | null>(null);
+  // Typing "25" passes through the valid 2, so invalid text falls back to `initialValue`.
+  const [draft, setDraft] = useState<{ text: string; initialValue: string } | null>(null);
 
   function parseTimePart(text: string): number | null {
     const timePart = parseInteger(text);
     return timePart !== null && timePart < valueCount ? timePart : null;
   }
 
-  function changeTimePart(timePart: number | null, text: string | null): void {
-    setTypedText(text);
-    if (timePart !== null) {
-      onChange(String(timePart).padStart(2, '0'));
-    }
+  function handleChangeText(text: string): void {
+    const initialValue = draft?.initialValue ?? value;
+    setDraft({ text, initialValue });
+    onChange(formatTimePart(parseTimePart(text) ?? Number(initialValue)));
   }
 
-  const isInvalid = typedText !== null && typedText !== '' && parseTimePart(typedText) === null;
+  function handleStep(direction: number): void {
+    setDraft(null);
+    onChange(formatTimePart((Number(value) + direction * stepSize + valueCount) % valueCount));
+  }
+
+  const isInvalid = draft !== null && draft.text !== '' && parseTimePart(draft.text) === null;
 
   return (
     <View className="flex-1">
@@ -43,14 +52,12 @@ function TimePartStepper({
       </Text>
       <Stepper
         label={label}
-        value={typedText ?? value}
+        value={draft?.text ?? value}
         placeholder={value}
         isInvalid={isInvalid}
-        onChangeText={(text) => changeTimePart(parseTimePart(text), text)}
-        onBlur={() => setTypedText(isInvalid ? typedText : null)}
-        onStep={(direction) =>
-          changeTimePart((Number(value) + direction * stepSize + valueCount) % valueCount, null)
-        }
+        onChangeText={handleChangeText}
+        onBlur={() => setDraft(isInvalid ? draft : null)}
+        onStep={handleStep}
       />
       {isInvalid && <ErrorMessage message={`${label} 0–${valueCount - 1}`} />}
     </View>

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatResult, MISSING_VALUE, type Preset, usePersonalBests } from '@features/pieces';
+import {
+  findPersonalBest,
+  formatResult,
+  MISSING_VALUE,
+  type Preset,
+  usePersonalBests,
+} from '@features/pieces';
 import { Text, Touchable } from '@shared/components';
 import { useIsNarrowLayout } from '@shared/hooks';
 
@@ -19,11 +25,11 @@ interface PresetGridProps {
 
 /** Four tiles to a row, each captioned with its personal best. */
 export function PresetGrid({ presets, onSelect }: PresetGridProps): ReactElement {
-  const personalBests = usePersonalBests().data;
+  const personalBests = usePersonalBests().data ?? [];
   const fontSizes = LABEL_FONT_SIZES[useIsNarrowLayout() ? 'narrow' : 'regular'];
 
   function renderTile(preset: Preset): ReactElement {
-    const bestPiece = personalBests?.find(({ presetKey }) => presetKey === preset.key)?.piece;
+    const bestPiece = findPersonalBest(personalBests, preset.key)?.piece;
     const isAbbreviated = preset.key === 'half-marathon';
     const label = isAbbreviated ? 'Half' : preset.label;
     const spokenLabel = isAbbreviated ? 'Half (marathon)' : preset.label;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { DragStepper, updateListFilter, useListFilter } from '@features/pieces';
@@ -17,15 +17,18 @@ export function DragFilter(): ReactElement {
     dragMin: String(dragMin ?? ''),
     dragMax: String(dragMax ?? ''),
   });
+  // Typing "999" passes through the valid 99, so invalid text falls back to this range.
+  const completeRangeRef = useRef({ dragMin, dragMax });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function changeTexts(changedTexts: DragRangeTexts, isComplete: boolean): void {
     const { range, error } = parseDragRange(changedTexts);
     setTexts(changedTexts);
     setErrorMessage(isComplete ? error : null);
-    if (range) {
-      updateListFilter(range);
+    if (range && isComplete) {
+      completeRangeRef.current = range;
     }
+    updateListFilter(range ?? completeRangeRef.current);
   }
 
   return (
