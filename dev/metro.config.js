@@ -12,7 +12,7 @@ config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+  configPath: path.join(__dirname, 'tailwind.config.js'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
