@@ -40,7 +40,7 @@ export function RowGlow(): ReactElement | null {
       testID="personal-best-glow"
       style={[
         StyleSheet.absoluteFill,
-        { boxShadow: `inset 0 0 18px 3px ${colors.gold}` },
+        { boxShadow: `inset 0 0 8px 2px ${colors.gold}` },
         animatedStyle,
       ]}
     />

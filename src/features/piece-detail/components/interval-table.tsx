@@ -10,14 +10,15 @@ import {
   useSplitFormatter,
 } from '@features/pieces';
 import { Card, Text } from '@shared/components';
+import { useIsNarrowLayout } from '@shared/hooks';
 import { mergeClassNames } from '@shared/utils';
 
 const COLUMN_CLASS_NAMES = {
-  number: 'w-5',
-  work: 'w-[68px]',
+  number: 'w-4',
+  work: 'w-[66px]',
   bar: 'flex-1',
-  split: 'w-[52px] text-right',
-  rate: 'w-10 text-right',
+  split: 'w-12 text-right',
+  rate: 'w-9 text-right',
   rest: 'w-11 text-right',
 };
 
@@ -55,6 +56,7 @@ function ValueCell({ column, text, className }: CellProps): ReactElement {
 
 export function IntervalTable({ rows }: { rows: IntervalRow[] }): ReactElement {
   const formatSplit = useSplitFormatter();
+  const isNarrow = useIsNarrowLayout();
   const splitsTenths = rows.flatMap((row) => row.splitTenths ?? []);
   const getBarRatio = createSplitScale(splitsTenths);
 
@@ -92,7 +94,7 @@ export function IntervalTable({ rows }: { rows: IntervalRow[] }): ReactElement {
   }
 
   return (
-    <Card className="px-4 py-3">
+    <Card className={mergeClassNames('py-3', isNarrow ? '-mx-2 px-3' : 'px-4')}>
       <View aria-hidden className="flex-row gap-1 pb-1">
         <View className={COLUMN_CLASS_NAMES.number} />
         <HeaderCell column="work" text="Work" />

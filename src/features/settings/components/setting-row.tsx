@@ -12,8 +12,8 @@ interface SettingRowProps {
 
 export function SettingRow({ label, description, children }: SettingRowProps): ReactElement {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-2 py-2 pl-4 pr-3">
-      <View className="flex-1">
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center gap-2 py-2 pl-4 pr-3">
+      <View className="min-w-20 flex-1">
         <Text>{label}</Text>
         {description !== undefined && (
           <Text variant="caption" className="text-[13px]">

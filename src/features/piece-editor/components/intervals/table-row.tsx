@@ -84,7 +84,7 @@ export const TableRow = memo(function TableRow({ rowIndex }: { rowIndex: number 
           onPress={() => deleteRow(editor, rowIndex)}
         />
       </View>
-      <FieldError fields={listRowFields(rowIndex)} className="px-11 pb-1 pt-1.5" />
+      <FieldError fields={listRowFields(rowIndex)} className="pb-1 pl-11 pt-1.5" />
     </View>
   );
 });

@@ -82,7 +82,7 @@ export function PanelField({
       accessible={false}
       tabIndex={-1}
       onPress={() => focusField(editor, field)}
-      className={mergeClassNames('flex-1 bg-panel pb-2 pl-4 pr-1 pt-2.5', className)}
+      className={mergeClassNames('flex-1 bg-panel pb-2 pl-4 pt-2.5', className)}
     >
       <Text
         aria-hidden
@@ -91,7 +91,7 @@ export function PanelField({
         adjustsFontSizeToFit
         className={mergeClassNames(
           'text-panel-muted',
-          isNarrow && 'text-[11px] tracking-[0.3px]',
+          isNarrow && 'text-[11px] tracking-[0px]',
           isFocused && 'text-accent',
           isInvalid && 'text-panel-error',
         )}
