@@ -21,8 +21,10 @@ export interface PieceRepository {
   getFilterTotals(filter: ListFilter): Promise<filterQueries.FilterTotals>;
   matchesFilter(pieceId: string, filter: ListFilter): Promise<boolean>;
 
-  /** The latest real piece of each matching setup, newest first. */
-  listLatestPiecePerSetup(criteria: setupQueries.SetupCriteria): Promise<Piece[]>;
+  /** The latest real piece whose preset has at least two real pieces. */
+  findLatestRepeatedPresetPiece(): Promise<Piece | null>;
+  /** The latest real piece of each matching custom or interval setup, newest first. */
+  listLatestPiecePerCustomSetup(criteria: setupQueries.SetupCriteria): Promise<Piece[]>;
   /** Real pieces, newest first. */
   listRecentPiecesOfSetup(setupKey: string, limit: number): Promise<Piece[]>;
   /** Never pairs a sample with a real piece. */
@@ -69,7 +71,8 @@ export function createPieceRepository(database: SqlDatabase): PieceRepository {
     listFilteredPieces: bindQuery(filterQueries.listFilteredPieces),
     getFilterTotals: bindQuery(filterQueries.getFilterTotals),
     matchesFilter: bindQuery(filterQueries.matchesFilter),
-    listLatestPiecePerSetup: bindQuery(setupQueries.listLatestPiecePerSetup),
+    findLatestRepeatedPresetPiece: bindQuery(setupQueries.findLatestRepeatedPresetPiece),
+    listLatestPiecePerCustomSetup: bindQuery(setupQueries.listLatestPiecePerCustomSetup),
     listRecentPiecesOfSetup: bindQuery(setupQueries.listRecentPiecesOfSetup),
     findPreviousPieceOfSetup: bindQuery(setupQueries.findPreviousPieceOfSetup),
     listPersonalBests: bindQuery(personalBestQueries.listPersonalBests),

@@ -4,22 +4,20 @@ import { getSetupKey, type Piece } from '../domain';
 import { NEWEST_FIRST, OLDEST_FIRST, selectFirstPiece, selectPieces } from './piece-records';
 
 export interface SetupCriteria {
-  /** True selects preset setups; false selects custom and interval setups. */
-  isPreset: boolean;
   minPieceCount: number;
   limit: number;
 }
 
-export function listLatestPiecePerSetup(
+export function listLatestPiecePerCustomSetup(
   connection: SqlConnection,
-  { isPreset, minPieceCount, limit }: SetupCriteria,
+  { minPieceCount, limit }: SetupCriteria,
 ): Promise<Piece[]> {
   return selectPieces(
     connection,
     `WHERE rowid IN (
        WITH recent_setups AS (
          SELECT setup_key FROM pieces
-         WHERE is_sample = 0 AND preset_key IS ${isPreset ? 'NOT NULL' : 'NULL'}
+         WHERE is_sample = 0 AND preset_key IS NULL
          GROUP BY preset_key, setup_key
          HAVING COUNT(*) >= ?
          ORDER BY MAX(performed_at_ms) DESC
@@ -32,6 +30,17 @@ export function listLatestPiecePerSetup(
        ) FROM recent_setups
      ) ORDER BY ${NEWEST_FIRST}`,
     [minPieceCount, limit],
+  );
+}
+
+export function findLatestRepeatedPresetPiece(connection: SqlConnection): Promise<Piece | null> {
+  return selectFirstPiece(
+    connection,
+    `INDEXED BY pieces_by_date
+     WHERE is_sample = 0 AND preset_key IS NOT NULL AND EXISTS (
+       SELECT 1 FROM pieces AS other
+       WHERE other.is_sample = 0 AND other.setup_key = pieces.setup_key AND other.id <> pieces.id
+     ) ORDER BY ${NEWEST_FIRST}`,
   );
 }
 

@@ -26,18 +26,12 @@ export interface TrendSetups {
 }
 
 async function readTrendSetups(repository: PieceRepository): Promise<TrendSetups> {
-  const minPieceCount = MIN_TREND_PIECE_COUNT;
-  const presetPieces = await repository.listLatestPiecePerSetup({
-    isPreset: true,
-    minPieceCount,
-    limit: 1,
-  });
-  const customPieces = await repository.listLatestPiecePerSetup({
-    isPreset: false,
-    minPieceCount,
+  const presetPiece = await repository.findLatestRepeatedPresetPiece();
+  const customPieces = await repository.listLatestPiecePerCustomSetup({
+    minPieceCount: MIN_TREND_PIECE_COUNT,
     limit: MAX_CUSTOM_SETUP_COUNT,
   });
-  const initialPiece = presetPieces[0] ?? customPieces[0];
+  const initialPiece = presetPiece ?? customPieces[0];
 
   return {
     options: [

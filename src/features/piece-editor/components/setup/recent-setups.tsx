@@ -14,8 +14,7 @@ export function RecentSetups({
 }): ReactElement | null {
   const formatSplit = useSplitFormatter();
   const { data: pieces = [] } = usePieceQuery(['recentSetups'], (repository) =>
-    repository.listLatestPiecePerSetup({
-      isPreset: false,
+    repository.listLatestPiecePerCustomSetup({
       minPieceCount: 1,
       limit: RECENT_SETUP_COUNT,
     }),
