@@ -5,7 +5,6 @@ import { createApp } from '@bootstrap/create-app';
 import { DATABASE_FILE_NAME } from '@core/database';
 import type { AppServices } from '@core/services';
 
-import '../global.css';
 import './preview.css';
 import { browserFileSharing, pickBrowserFiles } from './browser-files';
 import { createFakeWidgetStorage, type FakeWidgetStorage } from './fake-widget-storage';

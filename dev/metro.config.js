@@ -11,7 +11,7 @@ config.watchFolders = [repositoryRoot];
 config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
-  input: path.join(repositoryRoot, 'global.css'),
+  input: path.join(__dirname, 'preview.css'),
   configPath: path.join(__dirname, 'tailwind.config.js'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,

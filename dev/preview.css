@@ -1,3 +1,9 @@
+@config './tailwind.config.js';
+
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
 /* Keeps the preview at a phone's width in a desktop window. */
 body {
   background: var(--color-elevated);
