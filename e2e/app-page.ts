@@ -24,7 +24,7 @@ export class AppPage {
   }
 
   getPieceRows() {
-    return this.page.getByRole('button', { name: /\(split\)/ });
+    return this.page.getByTestId('piece-row').filter({ visible: true });
   }
 
   async openApp() {
@@ -53,7 +53,7 @@ export class AppPage {
   async openEditor(setupName: string) {
     await this.pressButtons('Add piece');
     await this.getText('Your own').waitFor();
-    await this.pressButtons(new RegExp(`^${setupName}(,| \\(|$)`));
+    await this.pressButtons(new RegExp(`^${setupName}(,|$)`));
   }
 
   async pressKeys(keySequence: string) {

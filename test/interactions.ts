@@ -39,7 +39,7 @@ function getListIndex(element): number {
 /** Returns the accessible names of the piece rows on the current screen, top to bottom. */
 export function getPieceRowLabels(): string[] {
   return screen
-    .queryAllByLabelText(/\(split\)/)
+    .queryAllByTestId('piece-row')
     .sort((first, second) => getListIndex(first) - getListIndex(second))
     .map((row) => row.props.accessibilityLabel);
 }

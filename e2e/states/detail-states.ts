@@ -28,17 +28,17 @@ function createDetailState(piece: Piece, expectedText: AppState['expectedText'])
 export const DETAIL_STATES: AppStates = {
   'detail-current-pb': {
     pieces: TWO_K_PIECES,
-    navigate: (app) => app.pressButtons(/, 1:43.7 /),
+    navigate: (app) => app.pressButtons(/, 1:43.7,/),
     expectedText: /^Current 2k PB/,
   },
   'detail-former-pb': {
     pieces: TWO_K_PIECES,
-    navigate: (app) => app.pressButtons(/, 1:45.0 /),
+    navigate: (app) => app.pressButtons(/, 1:45.0,/),
     expectedText: /^Former 2k PB/,
   },
   'detail-ordinary': {
     pieces: TWO_K_PIECES,
-    navigate: (app) => app.pressButtons(/, 1:44.6 /),
+    navigate: (app) => app.pressButtons(/, 1:44.6,/),
     expectedText: /slower than your 2k PB/,
   },
   'detail-interval': {
@@ -79,7 +79,7 @@ export const DETAIL_STATES: AppStates = {
   'detail-candidate': createDetailState(buildPiece({ pbCandidate: true }), 'Unmark PB candidate'),
   'detail-delete': {
     pieces: TWO_K_PIECES,
-    navigate: (app) => app.pressButtons(/, 1:43.7 /, 'Delete'),
+    navigate: (app) => app.pressButtons(/, 1:43.7,/, 'Delete'),
     expectedText: 'Delete this piece?',
   },
 };

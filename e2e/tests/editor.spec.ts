@@ -11,7 +11,7 @@ test('a hardware keyboard logs 7:00.0', async ({ app, page }) => {
   await page.keyboard.type('7:00.0\n30');
   await app.savePiece();
 
-  await expect(app.getControl('button', /^2000 m, PB, 1:45.0 .* 30 spm/)).toBeVisible();
+  await expect(app.getControl('button', /^2000 m, PB, 1:45.0, .* 30 spm/)).toBeVisible();
 });
 
 test('a hardware key replaces a prefilled value wherever the caret is', async ({ app, page }) => {

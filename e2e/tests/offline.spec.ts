@@ -36,7 +36,7 @@ test('the main flows work offline and request nothing from another origin', asyn
   });
 
   await test.step('deleting the personal best', async () => {
-    await app.pressButtons(/, 1:43.7 /, 'Delete', 'Delete piece');
+    await app.pressButtons(/, 1:43.7,/, 'Delete', 'Delete piece');
     await expectBoardRow(/^2k, new, 7:00.0/);
   });
 

@@ -22,19 +22,19 @@ describe('the detail, after 2ks of 7:00.0, 6:55.0 and 6:58.0', () => {
     ['1:45.0', 'Former 2k PB · beaten 2 Nov 2026'],
     ['1:44.5', '3.0 s slower than your 2k PB'],
   ])('gives the piece at %s the status "%s"', async (split, expectedStatus) => {
-    await pressButton(new RegExp(`, ${split} `));
+    await pressButton(new RegExp(`, ${split},`));
 
     expect(screen.getByText(expectedStatus)).toBeVisible();
   });
 
   it('shows the watts', async () => {
-    await pressButton(/, 1:43.7 /);
+    await pressButton(/, 1:43.7,/);
 
     expect(screen.getByText('313')).toBeVisible();
   });
 
   it('lists only the pieces that set a personal best in the history', async () => {
-    await pressButton(/, 1:44.5 /);
+    await pressButton(/, 1:44.5,/);
 
     const historyRows = screen.getAllByRole('button', { name: /^\d Nov 2026/ });
     expect(historyRows).toHaveLength(2);
@@ -52,7 +52,7 @@ describe('the detail', () => {
       ],
     });
 
-    await pressButton(/, 1:42.1 /);
+    await pressButton(/, 1:42.1,/);
 
     expect(screen.getByText('0.6 s/500 m faster than last time (2 Jan)')).toBeVisible();
   });

@@ -13,7 +13,7 @@ import { splitKeys } from '@test/key-sequence';
 import { renderApp } from '@test/render-app';
 
 const EIGHT_ROW_KEYS = '1418 30 1421 30 1424 30 1426 30 1429 30 1427 30 1420 30 1403 33';
-const EIGHT_ROW_LABEL = /^8×500 m\/1:00r, 1:42.1 \(split\), Sat 9 Jan, 30 spm/;
+const EIGHT_ROW_LABEL = /^8×500 m\/1:00r, 1:42.1, Sat 9 Jan, 30 spm/;
 
 /** Adds the taps that `logPiece` makes around the keys: +, the setup and Save. */
 function countTaps(keySequence: string) {
@@ -76,7 +76,7 @@ describe('logging intervals', () => {
 
     await logPiece('Intervals', '2 Next Next 100 Next 500 Next 1400 32 8:00 Next 2000 20');
 
-    expect(getPieceRowLabels()[0]).toMatch(/^2 intervals · ≈2500 m, 1:56.0 .* 22 spm/);
+    expect(getPieceRowLabels()[0]).toMatch(/^2 intervals · ≈2500 m, 1:56.0, .* 22 spm/);
   });
 
   it('takes a distance and a time without rows', async () => {

@@ -27,7 +27,7 @@ describe('logging a piece', () => {
     await pressKeys('7000 30 Save');
 
     expect(getPieceRowLabels()).toEqual([
-      '2000 m, PB, 1:45.0 (split), Sat 9 Jan, 30 spm, drag 120, Steady',
+      '2000 m, PB, 1:45.0, Sat 9 Jan, 30 spm, drag 120, Steady',
     ]);
   });
 
@@ -41,7 +41,7 @@ describe('logging a piece', () => {
     await pressSave();
 
     expect(getPieceRowLabels()).toEqual([
-      '2000 m, PB, 1:45.0 (split), Sat 9 Jan, 30 spm, drag 125, Steady',
+      '2000 m, PB, 1:45.0, Sat 9 Jan, 30 spm, drag 125, Steady',
     ]);
   });
 
@@ -58,7 +58,7 @@ describe('logging a piece', () => {
     ['30 min', '7702 20', { kind: 'time', presetKey: '30min', distanceM: 7702, splitTenths: 1168 }],
     ['30 min', 'Next 1550 20', { distanceM: null, durationTenths: 18000, splitTenths: 1150 }],
     ['2k', 'Next 145 Next 30', { distanceM: 2000, durationTenths: null, splitTenths: 1050 }],
-    ['Half', '117530 24', { distanceM: 21097, durationTenths: 46730 }],
+    ['Half marathon', '117530 24', { distanceM: 21097, durationTenths: 46730 }],
     [
       'Custom distance',
       '100 Next 180 45',

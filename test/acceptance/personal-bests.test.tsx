@@ -96,7 +96,7 @@ describe('with a 2k best of 7:00.0', () => {
   it('deleting a 6:55.0 restores 7:00.0, with no banner', async () => {
     await logPiece('2k', '6550 31');
 
-    await deletePiece(/, 1:43.7 /);
+    await deletePiece(/, 1:43.7,/);
     await pressButton('Personal bests');
 
     expect(getBoardRow('2k')).toHaveTextContent(/7:00\.0.*First result/);
@@ -152,13 +152,13 @@ describe('the board', () => {
 
   it('lists a piece marked as a candidate', async () => {
     await renderApp({ pieces: buildDailyPieces([{}, { durationTenths: 4300 }]) });
-    await pressButton(/, 1:47.5 /);
+    await pressButton(/, 1:47.5,/);
 
     await pressButton('Mark PB candidate');
     await navigateBack();
     await pressButton('Personal bests');
 
-    expect(getPieceRowLabels()).toEqual([expect.stringContaining('1:47.5 (split)')]);
+    expect(getPieceRowLabels()).toEqual([expect.stringContaining('1:47.5')]);
   });
 
   it('drops a candidate that is unmarked', async () => {

@@ -111,7 +111,7 @@ describe('the widget snapshot after a change to the log', () => {
       pieces: buildDailyPieces([{ durationTenths: 4200 }, { durationTenths: 4150 }]),
     });
 
-    await deletePiece(/, 1:43.7 /);
+    await deletePiece(/, 1:43.7,/);
 
     expect(widgetStorage.lastSnapshot).toEqual(SINGLE_PIECE_SNAPSHOT);
   });
@@ -211,7 +211,7 @@ describe('a failed snapshot write', () => {
   it('is retried after a change that leaves the snapshot the same', async () => {
     const { widgetStorage } = await logPieceWithFailedWrite();
 
-    await editPiece(/, 1:43.7 /);
+    await editPiece(/, 1:43.7,/);
     await fillInput('Rate', '32');
     await pressSave();
 

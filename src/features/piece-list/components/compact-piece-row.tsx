@@ -99,19 +99,14 @@ export const CompactPieceRow = memo(function CompactPieceRow({
     isYearHidden || isInCurrentYear(piece.performedAt) ? 'D MMM' : 'D MMM[\n]YYYY';
   const date = formatRecordedTime(piece.performedAt, datePattern);
   const split = formatSplit(piece.splitTenths);
-  const rate = piece.strokeRate ?? MISSING_VALUE;
-  const drag = piece.dragFactor ?? MISSING_VALUE;
+  const rate = String(piece.strokeRate ?? MISSING_VALUE);
+  const drag = String(piece.dragFactor ?? MISSING_VALUE);
 
   return (
     <PieceLink
       piece={piece}
-      labelPhrases={[
-        date,
-        ...listTitlePhrases(piece, isPersonalBest),
-        `${split} (split)`,
-        `${rate} (rate)`,
-        `${drag} (drag)`,
-      ]}
+      labelPhrases={[date, ...listTitlePhrases(piece, isPersonalBest), split, rate, drag]}
+      accessibilityHint="Date, piece, split, rate, drag and feel"
       className={mergeClassNames('min-h-[45px] border-b border-border bg-card py-1', rowClassName)}
     >
       <Text variant="caption" className="text-[13px]" {...getColumnProps('date', scale)}>

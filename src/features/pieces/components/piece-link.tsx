@@ -9,9 +9,10 @@ interface PieceLinkProps {
   piece: Piece;
   /**
    * The row's texts before its feel chip, in visual order, so that speech input can match them
-   * (WCAG 2.5.3). A word that is spoken but not shown goes in parentheses.
+   * (WCAG 2.5.3). Words that are spoken but not shown go in `accessibilityHint`.
    */
   labelPhrases: string[];
+  accessibilityHint?: string;
   className: string;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ export function PieceLink({ piece, labelPhrases, ...props }: PieceLinkProps): Re
 
   return (
     <TouchableRow
+      testID="piece-row"
       aria-label={phrases.join(', ')}
       onPress={() => navigation.navigate('PieceDetail', { pieceId: piece.id })}
       {...props}

@@ -35,7 +35,7 @@ export const PieceRow = memo(function PieceRow({
   return (
     <PieceLink
       piece={piece}
-      labelPhrases={[...listTitlePhrases(piece, isPersonalBest), `${split} (split)`, ...details]}
+      labelPhrases={[...listTitlePhrases(piece, isPersonalBest), split, ...details]}
       className="flex-col items-stretch gap-0.5 py-2.5"
     >
       <View className="flex-row items-center gap-2">

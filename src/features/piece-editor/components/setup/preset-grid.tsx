@@ -30,15 +30,13 @@ export function PresetGrid({ presets, onSelect }: PresetGridProps): ReactElement
 
   function renderTile(preset: Preset): ReactElement {
     const bestPiece = findPersonalBest(personalBests, preset.key)?.piece;
-    const isAbbreviated = preset.key === 'half-marathon';
-    const label = isAbbreviated ? 'Half' : preset.label;
-    const spokenLabel = isAbbreviated ? 'Half (marathon)' : preset.label;
+    const label = preset.key === 'half-marathon' ? 'Half' : preset.label;
     const fontSize = label.length > MAX_LARGE_LABEL_LENGTH ? fontSizes.long : fontSizes.short;
 
     return (
       <View key={preset.key} className="w-1/4 p-1">
         <Touchable
-          aria-label={bestPiece ? `${spokenLabel}, ${formatResult(bestPiece)} PB` : spokenLabel}
+          aria-label={bestPiece ? `${label}, ${formatResult(bestPiece)} PB` : preset.label}
           className="min-h-16 items-center justify-center rounded-[18px] border border-border bg-card px-0.5"
           onPress={() => onSelect(preset)}
         >
