@@ -94,7 +94,7 @@ export function IntervalTable({ rows }: { rows: IntervalRow[] }): ReactElement {
   }
 
   return (
-    <Card className={mergeClassNames('py-3', isNarrow ? '-mx-2 px-3' : 'px-4')}>
+    <Card className={mergeClassNames('px-4 py-3', isNarrow && '-mx-4 rounded-none border-x-0')}>
       <View aria-hidden className="flex-row gap-1 pb-1">
         <View className={COLUMN_CLASS_NAMES.number} />
         <HeaderCell column="work" text="Work" />
