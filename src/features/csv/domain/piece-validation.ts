@@ -3,6 +3,7 @@ import {
   formatDistance,
   formatDuration,
   formatTime,
+  hasDurationTarget,
   type IntervalRow,
   isWithinLimit,
   type Limit,
@@ -57,13 +58,6 @@ function findWorkTotalError(piece: PieceMeasurements): string | null {
     return `the time isn't the ${formatDuration(workDurationTenths)} that the intervals add up to`;
   }
   return null;
-}
-
-function hasDurationTarget({ kind, distanceM, intervalRows }: PieceMeasurements): boolean {
-  if (kind === 'interval') {
-    return distanceM === null || sumWorkDurationTenths(intervalRows) !== null;
-  }
-  return kind === 'time';
 }
 
 function findTargetError(piece: PieceMeasurements): string | null {

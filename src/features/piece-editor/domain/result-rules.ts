@@ -1,11 +1,13 @@
 import {
   calculateSplitTenths,
   formatTime,
+  hasDurationTarget,
   isWithinLimit,
   LIMITS,
   parseTotalTime,
 } from '@features/pieces/domain';
 
+import { FIELD_FORMATS } from './field-formats';
 import {
   type FormValues,
   getTargetUnit,
@@ -22,20 +24,17 @@ interface ResultError {
 
 /** An interval piece has no target field, so the target limits apply to its total work. */
 function findIntervalWorkError(values: FormValues, draft: PieceDraft): ResultError | null {
-  const { distanceM, durationTenths } = draft;
-  const targetUnit = getTargetUnit(values);
-
-  if (distanceM !== null && targetUnit !== 'time') {
-    const field = targetUnit === null ? 'totalDistance' : 'reps';
-    const message = `Total distance ${LIMITS.distanceM.rangeText}`;
-    return isWithinLimit(distanceM, LIMITS.distanceM) ? null : { field, message };
+  const { field, value, limit } = hasDurationTarget(draft)
+    ? ({ field: 'totalTime', value: draft.durationTenths, limit: LIMITS.durationTenths } as const)
+    : ({ field: 'totalDistance', value: draft.distanceM, limit: LIMITS.distanceM } as const);
+  if (value === null || isWithinLimit(value, limit)) {
+    return null;
   }
-  if (durationTenths !== null && targetUnit !== 'distance') {
-    const field = targetUnit === null ? 'totalTime' : 'reps';
-    const message = `Total time ${LIMITS.durationTenths.rangeText}`;
-    return isWithinLimit(durationTenths, LIMITS.durationTenths) ? null : { field, message };
-  }
-  return null;
+  // A total that the rows determine has no field of its own.
+  return {
+    field: isFieldActive(values, field) ? field : 'reps',
+    message: `${FIELD_FORMATS[field].label} ${limit.rangeText}`,
+  };
 }
 
 function getTotalField(values: FormValues): 'totalTime' | 'totalDistance' {

@@ -1,3 +1,4 @@
+import { sumWorkDurationTenths } from './interval-totals';
 import type { IntervalRow, PieceMeasurements, PieceResult } from './piece';
 import { DISTANCE_PRESETS, type PresetKey, TIME_PRESETS } from './presets';
 
@@ -14,6 +15,18 @@ export function findPresetKey({
     return TIME_PRESETS.find((preset) => preset.durationTenths === durationTenths)?.key ?? null;
   }
   return null;
+}
+
+/** True if the target, to which the limits apply, is the piece's duration and not its distance. */
+export function hasDurationTarget({
+  kind,
+  distanceM,
+  intervalRows,
+}: Omit<PieceMeasurements, 'splitTenths'>): boolean {
+  if (kind === 'interval') {
+    return distanceM === null || sumWorkDurationTenths(intervalRows) !== null;
+  }
+  return kind === 'time';
 }
 
 /** Returns the first row if every row repeats its work and rest. The last rest is ignored. */
