@@ -54,3 +54,9 @@ export async function deletePiece(rowName: RegExp) {
   await pressButton('Delete');
   await pressButton('Delete piece');
 }
+
+export function getColumnValues(column: string) {
+  return screen
+    .getAllByLabelText(new RegExp(`^Row \\d+ ${column}$`))
+    .map((input) => input.props.value);
+}

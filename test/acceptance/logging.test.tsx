@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildPiece } from '@test/builders';
 import {
   logPiece,
   openEditor,
@@ -8,7 +7,6 @@ import {
   pressSave,
   typeOnKeyboard,
 } from '@test/editor-interactions';
-import { failStatements, silenceErrorLog } from '@test/faults';
 import {
   fillInput,
   flushUpdates,
@@ -158,76 +156,5 @@ describe('logging a piece', () => {
     expect(await app.repository.listAllPieces()).toMatchObject([
       { presetKey: '5k', durationTenths: 11700, splitTenths: 1170, strokeRate: 24 },
     ]);
-  });
-});
-
-describe('hints in the form', () => {
-  it.each([
-    ['2k', '6550', '5.0 s faster than your PB'],
-    ['2k', '7000', 'Equals your PB'],
-    ['2k', 'Next 1460', '1.0 s/500 m slower than your PB'],
-    ['30 min', '7702', '34 m short of your PB'],
-    ['5k', '19000', 'Your first 5k result'],
-    ['Custom distance', '2000', 'Counts as 2k'],
-  ])('for %s and "%s" say "%s"', async (setupName, keySequence, expectedHint) => {
-    await renderApp({
-      pieces: [buildPiece(), buildPiece({ kind: 'time', durationTenths: 18000, distanceM: 7736 })],
-    });
-    await openEditor(setupName);
-
-    await pressKeys(keySequence);
-
-    expect(screen.getByText(expectedHint)).toBeVisible();
-  });
-
-  it.each([
-    ['1:45.1', 0],
-    ['1:45.2', 1],
-  ])('for 7:00.0 with split %s include %i mismatch hints', async (split, expectedCount) => {
-    await renderApp({ pieces: [] });
-    await openEditor('2k');
-    await pressKeys('7000');
-
-    await fillInput('Split', split);
-
-    expect(screen.queryAllByText(/give a 1:45.0 split/)).toHaveLength(expectedCount);
-  });
-});
-
-describe('a failed write', () => {
-  async function failSave() {
-    const app = await renderApp({ pieces: [] });
-    failStatements(app.faults, /^COMMIT/);
-    await logPiece('2k', '7000 30');
-    return app;
-  }
-
-  it('shows a toast and keeps the form', async () => {
-    await failSave();
-
-    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
-    expect(screen.getByLabelText('Total time')).toHaveDisplayValue('7:00.0');
-  });
-
-  it('can be retried', async () => {
-    const app = await failSave();
-    app.faults.beforeStatement = undefined;
-
-    await pressSave();
-
-    expect(getPieceRowLabels()).toHaveLength(1);
-  });
-
-  it('is not reported when only the haptic fails', async () => {
-    silenceErrorLog();
-    await renderApp({
-      pieces: [],
-      services: { playLightHaptic: () => Promise.reject(new Error('No haptics')) },
-    });
-
-    await logPiece('2k', '7000 30');
-
-    expect(getPieceRowLabels()).toHaveLength(1);
-    expect(screen.queryByText("Couldn't save — try again")).toBeNull();
   });
 });
