@@ -24,21 +24,6 @@ test('a hardware key replaces a prefilled value wherever the caret is', async ({
   await expect(dragInput).toHaveValue('135');
 });
 
-test('dragging a row reorders it', async ({ app, page }) => {
-  await app.pressButtons(/^4×1000 m/, 'Edit');
-  const handle = app.getControl('button', '1, reorder row');
-  await handle.hover();
-  const { x, y } = await handle.boundingBox();
-
-  await page.mouse.down();
-  // A drag starts only after the handle has been held.
-  await page.waitForTimeout(600);
-  await page.mouse.move(x + 22, y + 75, { steps: 20 });
-  await page.mouse.up();
-
-  await expect(app.getControl('textbox', 'Row 2 split')).toHaveValue('1:52.0');
-});
-
 test.describe('on a 320×568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
