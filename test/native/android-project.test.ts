@@ -19,6 +19,17 @@ async function readPermissionRules(sourceSet) {
   );
 }
 
+function listProviderAttributes(androidManifest) {
+  return androidManifest.manifest.application[0].provider.map(({ $ }) => $);
+}
+
+async function readWidgetLibraryProviders() {
+  const manifestPath = resolvePrebuildPath(
+    'node_modules/react-native-android-widget/android/src/main/AndroidManifestNew.xml',
+  );
+  return listProviderAttributes(await Manifest.readAndroidManifestAsync(manifestPath));
+}
+
 describe('permissions', () => {
   it('keeps only INTERNET in the main manifest', async () => {
     expect(await readPermissionRules('main')).toEqual({
@@ -59,9 +70,48 @@ describe.each(['SmallGlance', 'MediumGlance'])('the %s widget', (widgetName) => 
   });
 });
 
+describe('the widget bitmaps', () => {
+  it("are not served by any of the widget library's providers", async () => {
+    const libraryProviders = await readWidgetLibraryProviders();
+
+    const removedClassNames = listProviderAttributes(await readManifest('main'))
+      .filter((provider) => provider['tools:node'] === 'remove')
+      .map((provider) => provider['android:name']);
+
+    expect(removedClassNames).toEqual(
+      libraryProviders.map((provider) => `com.reactnativeandroidwidget${provider['android:name']}`),
+    );
+  });
+
+  it("are served by the app's provider under the library's authority", async () => {
+    const [libraryProvider] = await readWidgetLibraryProviders();
+
+    expect(listProviderAttributes(await readManifest('main'))).toContainEqual({
+      'android:name': 'app.ergslate.widget.WidgetImageProvider',
+      'android:authorities': libraryProvider['android:authorities'],
+      'android:exported': 'true',
+    });
+  });
+
+  it('have their provider class in the project', () => {
+    expect(listPrebuildFiles('android/app/src/main/java/app/ergslate/widget')).toContain(
+      'WidgetImageProvider.java',
+    );
+  });
+});
+
 describe('the app', () => {
   it('registers the URL scheme', async () => {
     expect(Scheme.getSchemesFromManifest(await readManifest('main'))).toContain('ergslate');
+  });
+
+  it('declares a package query for launchers', async () => {
+    const { manifest } = await readManifest('main');
+
+    expect(manifest.queries[0].intent).toContainEqual({
+      action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
+      category: [{ $: { 'android:name': 'android.intent.category.HOME' } }],
+    });
   });
 
   it.each(['body', 'body-semibold', 'display'])("contains the widget's %s font", (fontRole) => {
